@@ -1,0 +1,6 @@
+import type { AccountingAdapters } from '../../accounting/ports';
+import { readEnvironment, type Environment } from '../../settings';
+
+export function createAccountingAdapters(environment: Environment): AccountingAdapters {
+  return readEnvironment(environment, {});
+}

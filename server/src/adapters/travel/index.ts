@@ -1,0 +1,6 @@
+import type { TravelAdapters } from '../../travel/ports';
+import { readEnvironment, type Environment } from '../../settings';
+
+export function createTravelAdapters(environment: Environment): TravelAdapters {
+  return readEnvironment(environment, {});
+}

@@ -1,0 +1,36 @@
+import type { ServerFeature } from './feature';
+import { accountingFeature } from './accounting';
+import { accountsFeature } from './accounts';
+import { businessFeature } from './business';
+import { calendarFeature } from './calendar';
+import { chatFeature } from './chat';
+import { countdownsFeature } from './countdowns';
+import { documentsFeature } from './documents';
+import { habitsFeature } from './habits';
+import { holidaysFeature } from './holidays';
+import { mediaFeature } from './media';
+import { plansFeature } from './plans';
+import { sharingFeature } from './sharing';
+import { syncFeature } from './sync';
+import { terminalFeature } from './terminal';
+import { todosFeature } from './todos';
+import { travelFeature } from './travel';
+
+export const features: ServerFeature[] = [
+  syncFeature,
+  accountsFeature,
+  calendarFeature,
+  plansFeature,
+  habitsFeature,
+  todosFeature,
+  countdownsFeature,
+  travelFeature,
+  holidaysFeature,
+  mediaFeature,
+  chatFeature,
+  sharingFeature,
+  businessFeature,
+  documentsFeature,
+  terminalFeature,
+  accountingFeature,
+];

@@ -1,0 +1,85 @@
+import { EventEmitter } from 'node:events';
+import { sql, type SQL } from 'drizzle-orm';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Queryable } from '../db/connect';
+
+const CHANNEL = 'daycomb';
+const RECONNECT_DELAY_MS = 500;
+const DISCONNECTED = Symbol('disconnected');
+
+/** A NOTIFY payload is at most 8,000 bytes, so topics carry ids rather than content. */
+export interface Topic<Payload> {
+  name: string;
+  /** Never set: carries the payload type. */
+  payload?: Payload;
+}
+
+export function defineTopic<Payload>(name: string): Topic<Payload> {
+  return { name };
+}
+
+/** A SQL expression that publishes the value of `payload` when its transaction commits. */
+export function publishExpression(topic: Topic<unknown>, payload: SQL): SQL {
+  return sql`pg_notify(${CHANNEL}, json_build_array(${topic.name}::text, ${payload})::text)`;
+}
+
+/** Delivers `payload` to the subscribers in every server process, this one included. */
+export async function publish<Payload>(db: Queryable, topic: Topic<Payload>, payload: Payload) {
+  await db.execute(sql`select ${publishExpression(topic, sql`${JSON.stringify(payload)}::json`)}`);
+}
+
+/** Receives what any server process publishes, through LISTEN on a dedicated connection. */
+export class MessageBus {
+  isConnected = false;
+  private readonly emitter = new EventEmitter({ captureRejections: true });
+  private client?: pg.Client;
+  private reconnectTimer?: ReturnType<typeof setTimeout>;
+  private isStopped = false;
+
+  constructor(
+    private readonly connectionString: string,
+    private readonly logger: Logger,
+  ) {
+    this.emitter.on('error', (error) => logger.error({ err: error }, 'bus subscriber failed'));
+  }
+
+  subscribe<Payload>(topic: Topic<Payload>, listener: (payload: Payload) => unknown): void {
+    this.emitter.on(topic.name, async (payload) => listener(payload));
+  }
+
+  /** Messages published while the bus is disconnected are lost; `listener` must make up for them. */
+  onDisconnect(listener: () => void): void {
+    this.emitter.on(DISCONNECTED, listener);
+  }
+
+  async start(): Promise<void> {
+    const client = new pg.Client({ connectionString: this.connectionString, keepAlive: true });
+    this.client = client;
+    client.on('notification', ({ payload = '[]' }) => {
+      const [topicName, topicPayload] = JSON.parse(payload) as [string, unknown];
+      this.emitter.emit(topicName, topicPayload);
+    });
+    client.on('error', (error) => this.logger.warn({ err: error }, 'bus connection lost'));
+    client.once('end', () => this.scheduleReconnect());
+    await client.connect();
+    await client.query(`listen ${CHANNEL}`);
+    this.isConnected = true;
+  }
+
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    clearTimeout(this.reconnectTimer);
+    await this.client?.end();
+  }
+
+  private scheduleReconnect(): void {
+    this.isConnected = false;
+    if (this.isStopped) return;
+    this.emitter.emit(DISCONNECTED);
+    this.reconnectTimer = setTimeout(() => {
+      // A failed attempt also ends its client, which schedules the next one.
+      this.start().catch((error) => this.logger.warn({ err: error }, 'bus reconnect failed'));
+    }, RECONNECT_DELAY_MS);
+  }
+}

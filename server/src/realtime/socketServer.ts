@@ -1,0 +1,135 @@
+import type { Server } from 'node:http';
+import { createInputError, Refusal } from '@daycomb/core/errors';
+import { WebSocketServer, type RawData, type WebSocket } from 'ws';
+import { authenticate, sessionEndedTopic } from '../accounts/sessions';
+import type { ServerContext } from '../context';
+import { toRefusal } from '../http/errors';
+import { sendFrame, type Connection } from './socketRegistry';
+
+const MAX_FRAME_BYTES = 128 * 1024;
+const AUTH_TIMEOUT_MS = 10_000;
+const HEARTBEAT_INTERVAL_MS = 30_000;
+const CLOSE_CODE_BASE = 4000;
+
+interface IncomingFrame {
+  type: string;
+  [field: string]: unknown;
+}
+
+/** `frame` is unvalidated. An error that escapes the handler closes the socket. */
+export type FrameHandler = (
+  frame: IncomingFrame,
+  connection: Connection,
+  context: ServerContext,
+) => Promise<void> | void;
+
+function parseFrame(data: RawData): IncomingFrame {
+  try {
+    const frame = JSON.parse(String(data));
+    return { ...frame, type: String(frame.type) };
+  } catch {
+    throw createInputError({ frame: 'A frame must be a JSON object with a type.' });
+  }
+}
+
+/** The close code is 4000 plus the HTTP status of the refusal. */
+function closeWithRefusal(socket: WebSocket, refusal: Refusal): void {
+  socket.send(JSON.stringify({ type: 'error', error: refusal }));
+  socket.close(CLOSE_CODE_BASE + refusal.status);
+}
+
+async function openConnection(socket: WebSocket, frame: IncomingFrame, context: ServerContext) {
+  if (frame.type !== 'auth' || typeof frame.token !== 'string') {
+    throw new Refusal(401, 'signed_out', 'The first frame must be auth, with a token.');
+  }
+  const connection = { ...(await authenticate(context, frame.token)), socket };
+  if (!context.bus.isConnected) throw new Refusal(503, 'unavailable', 'Try again shortly.');
+  if (socket.readyState === socket.OPEN) context.sockets.add(connection);
+  sendFrame(connection, { type: 'ready' });
+  return connection;
+}
+
+/** Terminates sockets that did not answer the previous ping. Returns the interval's handle. */
+function startHeartbeat(socketServer: WebSocketServer) {
+  const unansweredSockets = new WeakSet<WebSocket>();
+  socketServer.on('connection', (socket) =>
+    socket.on('pong', () => unansweredSockets.delete(socket)),
+  );
+  return setInterval(() => {
+    for (const socket of socketServer.clients) {
+      if (unansweredSockets.has(socket)) socket.terminate();
+      unansweredSockets.add(socket);
+      socket.ping();
+    }
+  }, HEARTBEAT_INTERVAL_MS);
+}
+
+function collectFrameHandlers(context: ServerContext): Map<string, FrameHandler> {
+  return new Map<string, FrameHandler>([
+    // React Native's WebSocket does not expose protocol pongs, so the app pings with a frame.
+    ['ping', (_frame, connection) => sendFrame(connection, { type: 'pong' })],
+    ...context.features.flatMap((feature) => Object.entries(feature.frameHandlers ?? {})),
+  ]);
+}
+
+/** Serves `/socket`. Returns a function that finishes the frames in progress and closes it. */
+export function attachSocketServer(server: Server, context: ServerContext): () => Promise<void> {
+  const socketServer = new WebSocketServer({
+    server,
+    path: '/socket',
+    maxPayload: MAX_FRAME_BYTES,
+  });
+  const handlers = collectFrameHandlers(context);
+  const heartbeat = startHeartbeat(socketServer);
+  const framesInProgress = new Set<Promise<void>>();
+
+  function terminateSockets() {
+    for (const socket of socketServer.clients) socket.terminate();
+  }
+
+  function serveSocket(socket: WebSocket) {
+    const authTimer = setTimeout(() => socket.terminate(), AUTH_TIMEOUT_MS);
+    let pendingConnection: Promise<Connection> | undefined;
+
+    async function handleFrame(data: RawData) {
+      const frame = parseFrame(data);
+      if (!pendingConnection) {
+        pendingConnection = openConnection(socket, frame, context);
+        await pendingConnection;
+        clearTimeout(authTimer);
+        return;
+      }
+      const handler = handlers.get(frame.type);
+      if (!handler) throw createInputError({ type: 'Unknown frame type.' });
+      await handler(frame, await pendingConnection, context);
+    }
+
+    socket.on('message', (data) => {
+      if (socket.readyState !== socket.OPEN) return;
+      const progress = handleFrame(data)
+        .catch((error) => closeWithRefusal(socket, toRefusal(error, context.logger)))
+        .finally(() => framesInProgress.delete(progress));
+      framesInProgress.add(progress);
+    });
+    socket.on('error', (error) => context.logger.debug({ err: error }, 'socket protocol error'));
+    socket.once('close', () => clearTimeout(authTimer));
+  }
+
+  socketServer.on('connection', serveSocket);
+  socketServer.on('error', (error) => context.logger.error({ err: error }, 'HTTP server error'));
+  // Without the bus, sockets would silently miss frames. Reconnecting makes the apps catch up.
+  context.bus.onDisconnect(terminateSockets);
+  context.bus.subscribe(sessionEndedTopic, ({ userId, sessionId }) => {
+    for (const connection of context.sockets.listConnections(userId)) {
+      if (connection.sessionId === sessionId) connection.socket.close(CLOSE_CODE_BASE + 401);
+    }
+  });
+
+  return async () => {
+    clearInterval(heartbeat);
+    socketServer.close();
+    for (const socket of socketServer.clients) socket.pause();
+    await Promise.all(framesInProgress);
+    terminateSockets();
+  };
+}

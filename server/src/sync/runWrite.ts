@@ -1,0 +1,88 @@
+import { createConflictError } from '@daycomb/core/errors';
+import { and, eq } from 'drizzle-orm';
+import { createSignedOutError } from '../accounts/sessions';
+import { syncedUsers } from '../accounts/synced';
+import { users } from '../accounts/tables';
+import type { ServerContext } from '../context';
+import { getDatabaseError, type Queryable } from '../db/connect';
+import { idempotencyKeys } from './tables';
+import { UserWrite, Write } from './write';
+
+const DEADLOCK_DETECTED = '40P01';
+const MAX_ATTEMPT_COUNT = 3;
+
+export interface Idempotency {
+  key: string;
+  route: string;
+}
+
+export interface WriteResponse<Result> {
+  result: Result;
+  /** The user's feed position after the write, or 0 if their feed did not change. */
+  feedPosition: number;
+}
+
+async function runTransaction<Result>(
+  context: ServerContext,
+  work: (db: Queryable) => Promise<Result>,
+): Promise<Result> {
+  for (let attemptCount = 1; ; attemptCount++) {
+    try {
+      return await context.db.transaction(work);
+    } catch (error) {
+      const isDeadlock = getDatabaseError(error)?.code === DEADLOCK_DETECTED;
+      if (!isDeadlock || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+    }
+  }
+}
+
+/** Runs a write that no user makes. `work` is retried after a deadlock, so it does only SQL. */
+export function runSystemWrite<Result>(
+  context: ServerContext,
+  work: (write: Write) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(context, async (db) => {
+    const write = new Write(context, db);
+    const result = await work(write);
+    await write.stamps.write();
+    return result;
+  });
+}
+
+async function findStoredResponse(write: UserWrite, { key, route }: Idempotency) {
+  const [row] = await write.db
+    .select({ route: idempotencyKeys.route, response: idempotencyKeys.response })
+    .from(idempotencyKeys)
+    .where(and(eq(idempotencyKeys.userId, write.userId), eq(idempotencyKeys.key, key)));
+  if (row && row.route !== route) {
+    throw createConflictError(`Idempotency-Key was already used for ${row.route}.`);
+  }
+  return row?.response;
+}
+
+/** Runs a write as `userId`. A repeated `idempotency` key returns the first response unchanged. */
+export function runUserWrite<Result>(
+  context: ServerContext,
+  userId: string,
+  work: (write: UserWrite) => Promise<Result>,
+  idempotency?: Idempotency,
+): Promise<WriteResponse<Result>> {
+  return runTransaction(context, async (db) => {
+    const write = new UserWrite(context, db, userId);
+    const [user] = await write.loadWhere(syncedUsers, eq(users.id, userId), 'no key update');
+    if (!user) throw createSignedOutError();
+
+    const storedResponse = idempotency && (await findStoredResponse(write, idempotency));
+    if (storedResponse) return storedResponse as WriteResponse<Result>;
+
+    const result = await work(write);
+    const positions = await write.stamps.write();
+    const response = { result, feedPosition: positions.get(userId) ?? 0 };
+    if (idempotency) {
+      await db
+        .insert(idempotencyKeys)
+        .values({ ...idempotency, userId, response, createdAt: write.now });
+    }
+    return response;
+  });
+}

@@ -1,0 +1,39 @@
+import { bigint, boolean, index, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { instant, parentId } from '../db/columns';
+
+/** One row per user and record: the position at which that record last changed for that user. */
+export const feedEntries = pgTable(
+  'feed_entries',
+  {
+    recordId: uuid().notNull(),
+    kind: text().notNull(),
+    userId: parentId(() => users.id),
+    position: bigint({ mode: 'number' }).notNull(),
+    /** Whether the user could see the record when it was stamped. */
+    visible: boolean().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.recordId, table.kind, table.userId] }),
+    index().on(table.userId, table.position),
+  ],
+);
+
+/** A locked counter row, unlike a sequence, hands out positions in commit order. */
+export const feedCounters = pgTable('feed_counters', {
+  userId: parentId(() => users.id).primaryKey(),
+  position: bigint({ mode: 'number' }).notNull(),
+});
+
+export const idempotencyKeys = pgTable(
+  'idempotency_keys',
+  {
+    userId: parentId(() => users.id),
+    key: text().notNull(),
+    /** The method and path of the first request that used the key. */
+    route: text().notNull(),
+    response: json().$type<{ result: unknown; feedPosition: number }>().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.key] })],
+);
