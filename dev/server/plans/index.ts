@@ -1,0 +1,5 @@
+import type { StandIn } from '../standIn';
+
+export async function startPlansStandIn(): Promise<StandIn> {
+  return { environment: {} };
+}
