@@ -39,6 +39,40 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_handle_unique" UNIQUE("handle")
 );
 --> statement-breakpoint
+CREATE TABLE "categories" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"color" text NOT NULL,
+	"is_default" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"uid" text NOT NULL,
+	"category_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"start" text NOT NULL,
+	"end" text NOT NULL,
+	"all_day" boolean NOT NULL,
+	"time_zone" text NOT NULL,
+	"location_name" text,
+	"lat" double precision,
+	"lng" double precision,
+	"travel_alert" boolean NOT NULL,
+	"travel_mode" text NOT NULL,
+	"reminders" jsonb NOT NULL,
+	"notes" text,
+	"rrule" text,
+	"extra_starts" jsonb NOT NULL,
+	"exceptions" jsonb NOT NULL,
+	"first_date" date NOT NULL,
+	"last_date" date,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "events_owner_uid_unique" UNIQUE("owner_id","uid")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -69,10 +103,15 @@ CREATE TABLE "idempotency_keys" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "categories" ADD CONSTRAINT "categories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_counters" ADD CONSTRAINT "feed_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "email_codes_email_index" ON "email_codes" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_handle_prefix_index" ON "users" USING btree ("handle" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "categories_user_id_index" ON "categories" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "events_category_id_index" ON "events" USING btree ("category_id");--> statement-breakpoint
 CREATE INDEX "feed_entries_user_id_position_index" ON "feed_entries" USING btree ("user_id","position");

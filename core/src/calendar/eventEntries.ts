@@ -1,0 +1,80 @@
+import type { RecordReader } from '../records';
+import { addDays, type LocalDate, type LocalDateTime } from '../time';
+import { CATEGORY_COLORS, findCategoryOrDefault } from './category';
+import {
+  compareEntries,
+  getDateRange,
+  isInRange,
+  type CalendarEntry,
+  type TimeRange,
+} from './entry';
+import {
+  eventsByMonth,
+  isSeries,
+  listMonthKeys,
+  LONG_RUNNING_KEY,
+  type CalendarEvent,
+} from './event';
+import { listOccurrences, type Occurrence } from './occurrences';
+
+/** No zone is more than a day from UTC, and a clock change can add an hour to that. */
+const ZONE_MARGIN_DAYS = 2;
+
+export function getEventLink(eventId: string, occurrence?: LocalDateTime): string {
+  const query = occurrence ? `?occurrence=${encodeURIComponent(occurrence)}` : '';
+  return `/events/${eventId}${query}`;
+}
+
+export function createEventEntry(
+  records: RecordReader,
+  event: CalendarEvent,
+  occurrence: Occurrence,
+  zone: string,
+): CalendarEntry {
+  const { start, end, allDay } = occurrence;
+  const category = findCategoryOrDefault(records, occurrence.categoryId);
+  const link = getEventLink(event.id, isSeries(event) ? occurrence.originalStart : undefined);
+  return {
+    key: link,
+    title: occurrence.title,
+    ...(allDay ? getDateRange(start, end, zone) : { start, end }),
+    allDay,
+    color: category?.color ?? CATEGORY_COLORS.self,
+    label: category?.name ?? '',
+    locationName: occurrence.locationName,
+    lat: occurrence.lat,
+    lng: occurrence.lng,
+    travelAlert: occurrence.travelAlert,
+    travelMode: occurrence.travelMode,
+    reminders: occurrence.reminders,
+    link,
+  };
+}
+
+function listEventsBetween(records: RecordReader, firstDate: LocalDate, lastDate: LocalDate) {
+  const candidates = new Set([
+    ...records.listByIndex(eventsByMonth, LONG_RUNNING_KEY),
+    ...listMonthKeys(firstDate, lastDate).flatMap((key) => records.listByIndex(eventsByMonth, key)),
+  ]);
+  return [...candidates].filter(
+    (event) => event.firstDate <= lastDate && (event.lastDate ?? lastDate) >= firstDate,
+  );
+}
+
+/** Every occurrence of an event in `range`, sorted, as seen by a viewer in `zone`. */
+export function listEventEntries(
+  records: RecordReader,
+  range: TimeRange,
+  zone: string,
+): CalendarEntry[] {
+  const firstDate = addDays(range.start.slice(0, 10), -ZONE_MARGIN_DAYS);
+  const lastDate = addDays(range.end.slice(0, 10), ZONE_MARGIN_DAYS);
+  return listEventsBetween(records, firstDate, lastDate)
+    .flatMap((event) =>
+      listOccurrences(event, firstDate, lastDate).map((occurrence) =>
+        createEventEntry(records, event, occurrence, zone),
+      ),
+    )
+    .filter((entry) => isInRange(entry, range))
+    .sort(compareEntries);
+}

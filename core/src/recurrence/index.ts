@@ -1,0 +1,3 @@
+export * from './expand';
+export * from './repeat';
+export * from './rule';
