@@ -8,3 +8,4 @@ export * from './importSummary';
 export * from './layout';
 export * from './occurrences';
 export * from './reminders';
+export * from './seriesEdits';

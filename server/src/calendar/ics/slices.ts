@@ -1,0 +1,18 @@
+import { setImmediate } from 'node:timers/promises';
+
+const SLICE_DURATION_MS = 4;
+
+/** Calls `processItem` for each item, yielding to the event loop so that other requests proceed. */
+export async function processInSlices<Item>(
+  items: Iterable<Item>,
+  processItem: (item: Item) => void,
+): Promise<void> {
+  let sliceStart = performance.now();
+  for (const item of items) {
+    processItem(item);
+    if (performance.now() - sliceStart > SLICE_DURATION_MS) {
+      await setImmediate();
+      sliceStart = performance.now();
+    }
+  }
+}
