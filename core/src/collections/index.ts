@@ -21,3 +21,33 @@ export function groupBy<Item, Key>(
   for (const item of items) getOrCreate(groups, getKey(item), () => []).push(item);
   return groups;
 }
+
+type SortKey = string | number;
+
+function compareKeys(firstKeys: SortKey[], secondKeys: SortKey[]): number {
+  for (const [index, firstKey] of firstKeys.entries()) {
+    const secondKey = secondKeys[index] ?? firstKey;
+    if (firstKey !== secondKey) return firstKey < secondKey ? -1 : 1;
+  }
+  return 0;
+}
+
+/** A sorted copy, ascending by each key in turn. Every key is computed once per item. */
+export function sortBy<Item>(
+  items: readonly Item[],
+  ...getKeys: ((item: Item) => SortKey)[]
+): Item[] {
+  return items
+    .map((item) => ({ item, keys: getKeys.map((getKey) => getKey(item)) }))
+    .sort((first, second) => compareKeys(first.keys, second.keys))
+    .map(({ item }) => item);
+}
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+/** A copy of `items` with `item` removed if it was present, and appended otherwise. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}

@@ -2,8 +2,7 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import Joi from 'joi';
 
-export const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
-
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const DATE_PATTERN = /^[1-9]\d{3}-\d{2}-\d{2}$/;
 const INSTANT_PATTERN = /^[1-8]\d{3}-\d{2}-\d{2}T\d{2}:\d{2}(:\d{2}(\.\d+)?)?(Z|[+-]\d{2}:?\d{2})$/;
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
@@ -15,7 +14,7 @@ export function removeUnstorableCharacters(text: string): string {
 
 export const idSchema = Joi.string()
   .lowercase()
-  .pattern(new RegExp(`^${UUID_PATTERN.source}$`))
+  .pattern(UUID_PATTERN)
   .message('{#label} must be a UUID');
 
 /** The base of every field that holds text typed by a user. */
