@@ -1,0 +1,55 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DialogHost } from '@/components/ui/DialogHost';
+import { NoticeHost } from '@/components/ui/NoticeHost';
+import { reportError } from '@/stores/feedback';
+import { getServices } from '@/stores/runtime';
+import { useSession } from '@/stores/session';
+import { PaletteContext, useChosenPalette } from '@/stores/theme';
+import { SignInScreen } from '../accounts/SignInScreen';
+import { CrashScreen } from './CrashScreen';
+import { SignedInApp } from './SignedInApp';
+
+type Props = {
+  /** Drawn above the app, inside its providers. */
+  children?: ReactNode;
+};
+
+export function App({ children }: Props) {
+  const { isAppReady, session } = useSession();
+  const palette = useChosenPalette();
+  const paperTheme = useMemo(
+    () => ({ colors: { backdrop: palette.backdrop, shadow: 'transparent' } }),
+    [palette],
+  );
+
+  useEffect(() => {
+    if (isAppReady) getServices().splashScreen.hide();
+  }, [isAppReady]);
+
+  if (!isAppReady) return null;
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <PaletteContext value={palette}>
+          <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
+          <PaperProvider theme={paperTheme}>
+            <ErrorBoundary FallbackComponent={CrashScreen} onError={reportError}>
+              {session ? <SignedInApp key={session.userId} /> : <SignInScreen />}
+            </ErrorBoundary>
+            <DialogHost />
+          </PaperProvider>
+          <NoticeHost />
+          {children}
+        </PaletteContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,71 @@
+import { getWeekday } from '@daycomb/core/time';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/common/Card';
+import { IconButton } from '@/components/common/IconButton';
+import { Column, Row } from '@/components/common/Layout';
+import { Text } from '@/components/common/Text';
+import { OrderedComponents } from '@/components/ui/OrderedComponents';
+import { Screen } from '@/components/ui/Screen';
+import { BAR_HEIGHT } from '@/constants/theme';
+import { useClock } from '@/stores/clock';
+import { showMenu } from '@/stores/dialog';
+import { useFormatter } from '@/stores/format';
+import { openScreen } from '@/stores/navigation';
+import { getFeatures } from '@/stores/runtime';
+
+export function TodayScreen() {
+  const { t } = useTranslation();
+  const { formatDate, formatWeekday } = useFormatter();
+  const today = useClock((clock) => clock.today);
+
+  function showCreateMenu() {
+    const actions = getFeatures().flatMap((feature) => feature.createActions ?? []);
+    return showMenu(
+      t('today.addTitle'),
+      actions.map(({ labelKey, ...action }) => ({ ...action, label: t(labelKey) })),
+    );
+  }
+
+  const footer = (
+    <Row align="stretch" style={styles.footer}>
+      <OrderedComponents select={(feature) => feature.todayBanners} />
+      <IconButton
+        variant="primary"
+        icon="plus"
+        label={t('today.add')}
+        onPress={showCreateMenu}
+        style={styles.add}
+      />
+    </Row>
+  );
+  return (
+    <Screen footer={footer}>
+      <Card grows>
+        <Row>
+          <Column gap={0} fills>
+            <Text size="caption" tone="secondary">
+              {formatWeekday(getWeekday(today), 'long')}
+            </Text>
+            <Text role="heading" size="display">
+              {formatDate(today, 'long')}
+            </Text>
+          </Column>
+          <IconButton
+            isCompact
+            icon="settings"
+            label={t('today.settings')}
+            onPress={() => openScreen('Settings')}
+          />
+        </Row>
+        <OrderedComponents select={(feature) => feature.todayOverview} />
+      </Card>
+      <OrderedComponents select={(feature) => feature.todayCards} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { minHeight: BAR_HEIGHT, justifyContent: 'flex-end' },
+  add: { width: 75 },
+});

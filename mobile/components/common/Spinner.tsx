@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { usePalette } from '@/stores/theme';
+
+export function Spinner() {
+  const { t } = useTranslation();
+  return <ActivityIndicator aria-label={t('common.loading')} color={usePalette().outline} />;
+}

@@ -1,0 +1,36 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { FONT_FAMILY, FONT_SIZES, type FontSize, type Tone } from '@/constants/theme';
+import { usePalette } from '@/stores/theme';
+
+const LINE_HEIGHT_RATIO = 1.25;
+
+type Props = TextProps & {
+  size?: FontSize;
+  tone?: Tone;
+  align?: 'center' | 'right';
+  fills?: boolean;
+};
+
+/** `fills` takes the remaining width of a `Row`. */
+export function Text({ size = 'body', tone = 'text', align, fills, style, ...props }: Props) {
+  const fontSize = FONT_SIZES[size];
+  const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
+  const color = usePalette()[tone];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={size === 'tiny' ? 1.2 : 2}
+      style={[
+        styles.text,
+        { fontSize, lineHeight, color, textAlign: align },
+        fills && styles.fills,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { fontFamily: FONT_FAMILY, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  fills: { flex: 1 },
+});

@@ -1,0 +1,44 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+type Props = {
+  /** Read by screen readers. */
+  label: string;
+  isFullScreen?: boolean;
+  onDismiss(): void;
+  children: ReactNode;
+};
+
+/** A modal layer, open while mounted. The backdrop and Android's back button dismiss it. */
+export function Overlay({ label, isFullScreen, onDismiss, children }: Props) {
+  const { t } = useTranslation();
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={styles.wrapper}
+        contentContainerStyle={[styles.surface, isFullScreen && styles.fullScreen]}
+      >
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={label}
+          style={isFullScreen ? styles.fullScreen : styles.surface}
+        >
+          {children}
+        </View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { marginTop: 0, marginBottom: 0, justifyContent: 'flex-end' },
+  surface: { flexShrink: 1, maxHeight: '100%' },
+  fullScreen: { flex: 1 },
+});
