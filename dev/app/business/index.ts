@@ -1,0 +1,3 @@
+import type { BusinessServices } from '@/services/interfaces/business';
+
+export const businessServices: BusinessServices = {};

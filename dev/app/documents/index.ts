@@ -1,0 +1,3 @@
+import type { DocumentsServices } from '@/services/interfaces/documents';
+
+export const documentsServices: DocumentsServices = {};

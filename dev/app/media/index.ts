@@ -1,0 +1,3 @@
+import type { MediaServices } from '@/services/interfaces/media';
+
+export const mediaServices: MediaServices = {};

@@ -1,0 +1,3 @@
+import type { PlansServices } from '@/services/interfaces/plans';
+
+export const plansServices: PlansServices = {};

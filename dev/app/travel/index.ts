@@ -1,0 +1,3 @@
+import type { TravelServices } from '@/services/interfaces/travel';
+
+export const travelServices: TravelServices = {};
