@@ -1,4 +1,6 @@
 import type { Change } from '@daycomb/core/records';
+import type { SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Router } from 'express';
 import type { ServerContext } from './context';
 import type { FrameHandler } from './realtime/socketServer';
@@ -7,12 +9,20 @@ import type { SyncedTable } from './sync/syncedTable';
 import type { UserWrite, Write } from './sync/write';
 import type { Task } from './tasks/task';
 
+/** A column that holds media keys. A file that no such column references is an orphan. */
+export interface MediaReference {
+  column: AnyPgColumn;
+  /** A subquery, correlated to the column's row, that selects the users who may fetch the file. */
+  viewers: SQL;
+}
+
 /** What one directory under `src/` contributes to the server. */
 export interface ServerFeature {
   syncedTables?: SyncedTable[];
   commands?: CommandRoute[];
   /** Socket frame handlers, keyed by the frame's `type`. */
   frameHandlers?: Record<string, FrameHandler>;
+  mediaReferences?: MediaReference[];
   tasks?: Task<never>[];
   /** Adds routes that need an access token. */
   addRoutes?(router: Router, context: ServerContext): void;
