@@ -43,7 +43,11 @@ export async function startMailbox(): Promise<Mailbox> {
   const { port } = smtpServer.server.address() as AddressInfo;
 
   return {
-    environment: { SMTP_URL: `smtp://${LOOPBACK_HOST}:${port}`, MAIL_FROM: 'hello@daycomb.test' },
+    environment: {
+      SMTP_URL: `smtp://${LOOPBACK_HOST}:${port}`,
+      MAIL_FROM: 'hello@daycomb.test',
+      OPERATOR_EMAIL: 'operator@daycomb.test',
+    },
     listMail: (recipient) => mails.filter(({ recipients }) => recipients.includes(recipient)),
     addRoutes(router) {
       router.get('/mailbox', (_request, response) => {

@@ -9,6 +9,9 @@ export interface Settings {
   /** The origin at which users reach this server, without a trailing slash. */
   publicUrl: string;
   secret: string;
+  /** Who runs this server: named on the legal pages, and sent users' reports. */
+  operatorName: string;
+  operatorEmail: string;
   allowedRedirects: string[];
   allowedOrigins: string[];
   trustedProxyCount: number;
@@ -40,6 +43,8 @@ interface ServerVariables {
   PORT: number;
   PUBLIC_URL: string;
   SECRET: string;
+  OPERATOR_NAME: string;
+  OPERATOR_EMAIL: string;
   ALLOWED_REDIRECTS: string;
   ALLOWED_ORIGINS: string;
   TRUSTED_PROXY_COUNT: number;
@@ -55,6 +60,8 @@ export function readSettings(environment: Environment): Settings {
       .uri({ scheme: ['http', 'https'] })
       .required(),
     SECRET: Joi.string().min(32).required(),
+    OPERATOR_NAME: Joi.string().default('Daycomb'),
+    OPERATOR_EMAIL: Joi.string().email({ tlds: false }).required(),
     ALLOWED_REDIRECTS: Joi.string().default('daycomb://sign-in'),
     ALLOWED_ORIGINS: Joi.string().default(''),
     TRUSTED_PROXY_COUNT: Joi.number().integer().min(0).default(0),
@@ -66,6 +73,8 @@ export function readSettings(environment: Environment): Settings {
     port: variables.PORT,
     publicUrl: new URL(variables.PUBLIC_URL).origin,
     secret: variables.SECRET,
+    operatorName: variables.OPERATOR_NAME,
+    operatorEmail: variables.OPERATOR_EMAIL,
     allowedRedirects: splitList(variables.ALLOWED_REDIRECTS),
     allowedOrigins: splitList(variables.ALLOWED_ORIGINS),
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
