@@ -1,0 +1,5 @@
+export * from './arithmetic';
+export * from './currency';
+export * from './format';
+export * from './parse';
+export * from './schemas';
