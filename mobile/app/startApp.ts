@@ -7,7 +7,7 @@ import { restoreSession } from '@/stores/authentication';
 import { runBackgroundWork } from '@/stores/backgroundRun';
 import { startClock } from '@/stores/clock';
 import { reportError } from '@/stores/feedback';
-import { openLink } from '@/stores/navigation';
+import { openLink, openNotificationLink } from '@/stores/navigation';
 import { configureRuntime } from '@/stores/runtime';
 import { useSession } from '@/stores/session';
 import { loadThemeChoice } from '@/stores/theme';
@@ -28,7 +28,7 @@ export function startApp(services: Services): void {
   configureRuntime(services, features);
   initializeTranslations();
   startClock();
-  services.push.onReceive(openLink);
+  services.push.onReceive(openNotificationLink);
   services.links.subscribe(openLink);
 
   const startup = loadStartupState();

@@ -52,6 +52,8 @@ export interface AppFeature {
   screens?: {
     [Name in ScreenName]?: { Component: ComponentType<ScreenProps<Name>>; path?: string };
   };
+  /** Links that run a function and open no screen, such as a notification's button, by path. */
+  linkActions?: Record<string, (params: Record<string, string | undefined>) => void>;
   tab?: Tab;
   /** The body of Today's overview card, below the date. */
   todayOverview?: OrderedComponent[];

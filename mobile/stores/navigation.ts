@@ -29,8 +29,13 @@ type ScreenTarget = {
 
 export const navigationRef = createNavigationContainerRef<ParamListBase>();
 
-/** A link that arrived before the navigator was mounted, or before sign-in. */
-let pendingLink: string | undefined;
+/** Opens a link that arrived before the navigator was mounted, or before sign-in. */
+let pendingNavigation: (() => void) | undefined;
+
+function runWhenReady(navigate: () => void): void {
+  if (navigationRef.isReady()) navigate();
+  else pendingNavigation = navigate;
+}
 
 export function openScreen(...[name, params]: ScreenTarget): void {
   navigationRef.dispatch(CommonActions.navigate(name, params));
@@ -53,21 +58,34 @@ export function openTab(tab: TabName): void {
   navigationRef.dispatch(StackActions.popTo('Tabs', { screen: tab }));
 }
 
-/** Opens the screen whose `path` matches `link`, if there is one. */
-export function openLink(link: string): void {
-  if (!navigationRef.isReady()) {
-    pendingLink = link;
-    return;
-  }
-  const pathEntries = getFeatures()
-    .flatMap((feature) => Object.entries(feature.screens ?? {}))
-    .flatMap(([name, { path }]) => (path ? [[name, path]] : []));
-  const route = getStateFromPath(link, { screens: Object.fromEntries(pathEntries) })?.routes[0];
-  if (route) navigationRef.dispatch(StackActions.push(route.name, route.params));
+/** The parameters of `link` if it matches `path`. */
+function matchLink(link: string, path: string): Record<string, string | undefined> | undefined {
+  const route = getStateFromPath(link, { screens: { Match: path } })?.routes[0];
+  return route && { ...route.params };
 }
 
-export function openPendingLink(): void {
-  const link = pendingLink;
-  pendingLink = undefined;
-  if (link) openLink(link);
+/** Opens the screen whose `path` matches `link`, if there is one. */
+export function openLink(link: string): void {
+  runWhenReady(() => {
+    const screens = getFeatures().flatMap((feature) => Object.entries(feature.screens ?? {}));
+    const paths = screens.flatMap(([name, { path }]) => (path ? [[name, path]] : []));
+    const route = getStateFromPath(link, { screens: Object.fromEntries(paths) })?.routes[0];
+    if (route) navigationRef.dispatch(StackActions.push(route.name, route.params));
+  });
+}
+
+/** Like `openLink`, but also runs link actions, which a URL from another app must never trigger. */
+export function openNotificationLink(link: string): void {
+  const actions = getFeatures().flatMap((feature) => Object.entries(feature.linkActions ?? {}));
+  for (const [path, runLinkAction] of actions) {
+    const params = matchLink(link, path);
+    if (params) return runWhenReady(() => runLinkAction(params));
+  }
+  openLink(link);
+}
+
+export function runPendingNavigation(): void {
+  const navigate = pendingNavigation;
+  pendingNavigation = undefined;
+  navigate?.();
 }

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, type ComponentType, type ReactNode } from 'react';
 import { Page } from '@/components/ui/Page';
-import { navigationRef, openPendingLink } from '@/stores/navigation';
+import { navigationRef, runPendingNavigation } from '@/stores/navigation';
 import { getFeatures } from '@/stores/runtime';
 import { StatusPill } from './StatusPill';
 import { TabNavigator } from './TabNavigator';
@@ -28,7 +28,11 @@ function renderPage({ children }: { children: ReactNode }) {
 export const RootNavigator = memo(function RootNavigator() {
   const screens = getFeatures().flatMap((feature) => Object.entries(feature.screens ?? {}));
   return (
-    <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} onReady={openPendingLink}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={NAVIGATION_THEME}
+      onReady={runPendingNavigation}
+    >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderPage}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {screens.map(([name, { Component }]) => (
