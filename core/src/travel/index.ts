@@ -1,0 +1,3 @@
+export * from './deviceEvent';
+export * from './leaveBy';
+export * from './place';
