@@ -1,0 +1,83 @@
+import type { TravelMode } from '@daycomb/core/calendar';
+import { getOrCreate } from '@daycomb/core/collections';
+import {
+  formatCoordinates,
+  getCoordinates,
+  type Place,
+  type RouteQuery,
+} from '@daycomb/core/travel';
+import { useCallback } from 'react';
+import { reportError } from '../feedback';
+import { useRemoteData } from '../remoteData';
+import { getSession } from '../session';
+
+const STORAGE_KEY = 'travel-times';
+const MAX_CACHED_ROUTE_COUNT = 200;
+
+type Endpoint = Pick<Place, 'lat' | 'lng'>;
+type CachedRoute = [routeKey: string, travelMinutes: number];
+
+const pendingLookups = new Map<string, Promise<number | null>>();
+
+/** Asks the server and caches nothing, so `from` may be the device's position. Null on failure. */
+export async function fetchTravelMinutes({ from, to, mode }: RouteQuery): Promise<number | null> {
+  const { api } = getSession();
+  const query = { from: formatCoordinates(from), to: formatCoordinates(to), mode };
+  try {
+    const { durationSeconds } = await api.get<{ durationSeconds: number }>('/route', query);
+    return Math.ceil(durationSeconds / 60);
+  } catch (error) {
+    reportError(error);
+    return null;
+  }
+}
+
+async function readThroughCache(routeKey: string, query: RouteQuery): Promise<number | null> {
+  const { storage } = getSession();
+  const cachedMinutes = new Map(await storage.readJson<CachedRoute[]>(STORAGE_KEY)).get(routeKey);
+  if (cachedMinutes !== undefined) return cachedMinutes;
+
+  const travelMinutes = await fetchTravelMinutes(query);
+  if (travelMinutes === null) return null;
+  // Read again, because other lookups may have finished during the request.
+  const routes = (await storage.readJson<CachedRoute[]>(STORAGE_KEY)) ?? [];
+  routes.push([routeKey, travelMinutes]);
+  await storage.writeJson(STORAGE_KEY, routes.slice(-MAX_CACHED_ROUTE_COUNT));
+  return travelMinutes;
+}
+
+/**
+ * The minutes between two saved places, or null if unavailable. Results are stored for offline use,
+ * so never pass the device's position. They do not expire: the engine has no live traffic.
+ */
+export async function getTravelMinutes(
+  origin: Endpoint,
+  destination: Endpoint,
+  mode: TravelMode,
+): Promise<number | null> {
+  const from = getCoordinates(origin);
+  const to = getCoordinates(destination);
+  if (!from || !to) return null;
+
+  const routeKey = [formatCoordinates(from), formatCoordinates(to), mode].join(' ');
+  return getOrCreate(pendingLookups, routeKey, () =>
+    readThroughCache(routeKey, { from, to, mode }).finally(() => pendingLookups.delete(routeKey)),
+  );
+}
+
+/** `getTravelMinutes` for components. Undefined while loading. */
+export function useTravelMinutes(
+  origin: Endpoint | undefined,
+  destination: Endpoint | undefined,
+  mode: TravelMode,
+): number | null | undefined {
+  const { lat: fromLat = null, lng: fromLng = null } = origin ?? {};
+  const { lat: toLat = null, lng: toLng = null } = destination ?? {};
+  const { data = null, isLoading } = useRemoteData(
+    useCallback(
+      () => getTravelMinutes({ lat: fromLat, lng: fromLng }, { lat: toLat, lng: toLng }, mode),
+      [fromLat, fromLng, toLat, toLng, mode],
+    ),
+  );
+  return isLoading ? undefined : data;
+}
