@@ -1,3 +1,11 @@
+import { CameraPreview, requestCameraPermission } from '@/platform/media/CameraPreview';
+import { images } from '@/platform/media/images';
 import type { MediaServices } from '@/services/interfaces/media';
+import { openBrowserMediaStorage } from './browserMediaStorage';
 
-export const mediaServices: MediaServices = {};
+export const mediaServices: MediaServices = {
+  images,
+  openMediaStorage: openBrowserMediaStorage,
+  requestCameraPermission,
+  CameraPreview,
+};

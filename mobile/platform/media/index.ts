@@ -1,3 +1,11 @@
 import type { MediaServices } from '@/services/interfaces/media';
+import { CameraPreview, requestCameraPermission } from './CameraPreview';
+import { images } from './images';
+import { openMediaStorage } from './mediaStorage';
 
-export const mediaServices: MediaServices = {};
+export const mediaServices: MediaServices = {
+  images,
+  openMediaStorage,
+  requestCameraPermission,
+  CameraPreview,
+};
