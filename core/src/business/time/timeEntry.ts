@@ -1,0 +1,31 @@
+import { defineKind, type RecordReader } from '../../records';
+import type { Instant } from '../../time';
+
+export interface TimeEntry {
+  id: string;
+  businessId: string;
+  jobId: string;
+  /** Null once the user's account is deleted. */
+  userId: string | null;
+  startedAt: Instant;
+  /** Null while the timer runs. */
+  endedAt: Instant | null;
+}
+
+export const timeEntryKind = defineKind<TimeEntry>(
+  'timeEntry',
+  ({ endedAt }) => endedAt?.slice(0, 7) ?? null,
+);
+
+export function listRunningEntries(records: RecordReader): TimeEntry[] {
+  return records.listBy(timeEntryKind, 'endedAt', null);
+}
+
+export function findRunningEntry(records: RecordReader, userId: string): TimeEntry | undefined {
+  return listRunningEntries(records).find((entry) => entry.userId === userId);
+}
+
+/** A running entry is measured up to `now`. */
+export function getElapsedMs({ startedAt, endedAt }: TimeEntry, now: Instant): number {
+  return Math.max(0, Date.parse(endedAt ?? now) - Date.parse(startedAt));
+}
