@@ -4,10 +4,12 @@ import { accountsFeature } from './accounts';
 import { businessFeature } from './business';
 import { calendarFeature } from './calendar';
 import { chatFeature } from './chat';
+import { cleanupFeature } from './cleanup';
 import { countdownsFeature } from './countdowns';
 import { documentsFeature } from './documents';
 import { habitsFeature } from './habits';
 import { holidaysFeature } from './holidays';
+import { legalFeature } from './legal';
 import { mediaFeature } from './media';
 import { plansFeature } from './plans';
 import { sharingFeature } from './sharing';
@@ -19,6 +21,8 @@ import { travelFeature } from './travel';
 export const features: ServerFeature[] = [
   syncFeature,
   accountsFeature,
+  cleanupFeature,
+  legalFeature,
   calendarFeature,
   plansFeature,
   habitsFeature,

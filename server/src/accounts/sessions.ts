@@ -13,7 +13,7 @@ import { createSignature, isValidSignature } from '../signing';
 import { sessions } from './tables';
 
 const ACCESS_TOKEN_MINUTES = 15;
-const SESSION_IDLE_DAYS = 180;
+export const SESSION_IDLE_DAYS = 180;
 const REQUEST_LIMIT: RateLimit = { name: 'requests', maxCount: 1200, windowSeconds: 60 };
 
 export interface Caller {
