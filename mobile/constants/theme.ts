@@ -58,6 +58,8 @@ const DARK_MARK_COLORS: Record<string, string> = {
   '#B81F66': '#FF7DB8',
   '#007054': '#3FD9A4',
   '#A34800': '#FFA552',
+  '#6A2FC9': '#B794FF',
+  '#00697F': '#4FD3EB',
 };
 
 export function getMarkColor(storedColor: string, { scheme }: Palette): string {

@@ -8,3 +8,4 @@ import '@formatjs/intl-numberformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/polyfill-force.js';
 import '@formatjs/intl-datetimeformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
+import '@formatjs/intl-supportedvaluesof/polyfill.js';

@@ -9,7 +9,9 @@ import {
 } from '@daycomb/core/records';
 import { validateInput } from '@daycomb/core/validation';
 import { useMemo, useSyncExternalStore } from 'react';
-import { sendCommand } from '@/services/sync/commands';
+import type { ApiClient } from '@/services/api/apiClient';
+import { ConnectionError, type ApiResponse } from '@/services/api/http';
+import { DEFAULT_COMMAND_LANE, sendCommand } from '@/services/sync/commands';
 import type { OutboxEntry } from '@/services/sync/outboxEntry';
 import { reportError } from './feedback';
 import { createId } from './runtime';
@@ -62,9 +64,18 @@ export function runCommand<Input extends object, Defaulted extends keyof Input>(
   getSession().sync.runCommand(command, input);
 }
 
-/** The write has succeeded by now, so a failed pull is retried rather than thrown. */
-function pullAfterWrite(): Promise<void> {
-  return getSession().sync.pull().catch(reportError);
+/** Sends a request after the queued commands, which it may depend on, and pulls its result. */
+async function sendAfterQueue<Body>(
+  send: (api: ApiClient) => Promise<ApiResponse<Body>>,
+): Promise<Body> {
+  const { api, sync } = getSession();
+  if (!(await sync.outbox.flushLane(DEFAULT_COMMAND_LANE))) {
+    throw new ConnectionError('Queued commands could not be sent');
+  }
+  const { body } = await send(api);
+  // The write has succeeded, so a failed pull is retried rather than thrown.
+  await sync.pull().catch(reportError);
+  return body;
 }
 
 /** Sends a command whose result only the server can decide, and pulls that result. */
@@ -72,22 +83,16 @@ export async function runCommandOnline<Input extends object, Defaulted extends k
   { method, path, schema }: Command<Input, Defaulted>,
   input: NoInfer<CommandInput<Input, Defaulted>>,
 ): Promise<void> {
-  await sendCommand(
-    getSession().api,
-    { method, path, input: validateInput(schema, input) },
-    createId(),
-  );
-  await pullAfterWrite();
+  const payload = { method, path, input: validateInput(schema, input) };
+  await sendAfterQueue((api) => sendCommand(api, payload, createId()));
 }
 
 /** Sends an online-only write, and pulls its result. Reuse `idempotencyKey` for a retry. */
-export async function writeOnline<Body>(
+export function writeOnline<Body>(
   method: Command['method'],
   path: string,
   body?: unknown,
   idempotencyKey = createId(),
 ): Promise<Body> {
-  const response = await getSession().api.request<Body>(method, path, body, idempotencyKey);
-  await pullAfterWrite();
-  return response.body;
+  return sendAfterQueue((api) => api.request<Body>(method, path, body, idempotencyKey));
 }

@@ -31,6 +31,8 @@ export interface ServerFeature {
   getCapabilities?(context: ServerContext): Record<string, boolean>;
   /** Runs once before the server listens, for example to subscribe to bus topics. */
   onStart?(context: ServerContext): void;
+  /** Runs at shutdown, before the database pool is closed. */
+  onStop?(context: ServerContext): Promise<void>;
   /** Runs inside every transaction, after `changes` were applied by any feature. */
   onChanges?(write: Write, changes: Change[]): Promise<void>;
   onAccountCreated?(write: UserWrite): Promise<void>;

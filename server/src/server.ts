@@ -50,7 +50,11 @@ export async function startServer(
     const closed = once(httpServer.close(), 'close');
     const deadline = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     await closeSocketServer();
-    await Promise.all([closed, worker.stop()]);
+    await Promise.all([
+      closed,
+      worker.stop(),
+      ...features.map((feature) => feature.onStop?.(context)),
+    ]);
     clearTimeout(deadline);
     await Promise.all([bus.stop(), adapters.rateLimiter.close(), db.$client.end()]);
   }

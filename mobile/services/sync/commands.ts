@@ -5,6 +5,7 @@ import type { ApiResponse } from '../api/http';
 import type { OutboxSender } from './outboxEntry';
 
 export const COMMAND_TRANSPORT = 'command';
+export const DEFAULT_COMMAND_LANE = 'command';
 
 /** Holds the whole request, so that it can be sent even by a version that lacks the command. */
 export interface CommandPayload extends Pick<AnyCommand, 'method' | 'path'> {

@@ -107,6 +107,14 @@ export class Outbox {
     );
   }
 
+  /** Resolves to whether every queued entry of `laneName` has been answered. */
+  async flushLane(laneName: string): Promise<boolean> {
+    this.skipBackoff();
+    const lane = this.lanes.get(laneName);
+    while (lane?.attempt) await lane.attempt.settled;
+    return !this.entries.some((entry) => entry.lane === laneName && entry.status === 'queued');
+  }
+
   /** Sends everything that can be sent now. Resolves once each lane is empty or has failed. */
   async flush(): Promise<void> {
     this.skipBackoff();

@@ -18,7 +18,12 @@ import type { ApiClient } from '../api/apiClient';
 import { createEmitter } from '../emitter';
 import type { DeviceServices } from '../interfaces/device';
 import { coalesceRuns, getRetryDelayMs, yieldToEventLoop } from '../scheduling';
-import { COMMAND_TRANSPORT, createCommandSender, type CommandPayload } from './commands';
+import {
+  COMMAND_TRANSPORT,
+  createCommandSender,
+  DEFAULT_COMMAND_LANE,
+  type CommandPayload,
+} from './commands';
 import { LocalRecords } from './localRecords';
 import { Outbox } from './outbox';
 import type { OutboxEntry } from './outboxEntry';
@@ -106,7 +111,7 @@ export class SyncEngine {
     this.outbox.add({
       id: createId(),
       transport: COMMAND_TRANSPORT,
-      lane: command.lane ?? COMMAND_TRANSPORT,
+      lane: command.lane ?? DEFAULT_COMMAND_LANE,
       payload: { method: command.method, path: command.path, input } satisfies CommandPayload,
       createdIds: changes.filter(({ type }) => type === 'create').map(({ id }) => id),
       createdAt: now,
