@@ -128,6 +128,7 @@ CREATE TABLE "jobs" (
 	"notes" text,
 	"reminders" jsonb NOT NULL,
 	"travel_alert" boolean NOT NULL,
+	"travel_mode" text NOT NULL,
 	"closed_at" timestamp with time zone,
 	"scheduled_by_id" uuid NOT NULL,
 	"created_at" timestamp with time zone NOT NULL

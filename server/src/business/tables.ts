@@ -1,4 +1,5 @@
 import { JOB_STATUSES, MEMBER_STATUSES, TEAM_ROLES } from '@daycomb/core/business';
+import { TRAVEL_MODES } from '@daycomb/core/calendar';
 import { isNull } from 'drizzle-orm';
 import {
   bigint,
@@ -101,6 +102,7 @@ export const jobs = pgTable(
     notes: text(),
     reminders: jsonb().$type<number[]>().notNull(),
     travelAlert: boolean().notNull(),
+    travelMode: text({ enum: TRAVEL_MODES }).notNull(),
     closedAt: instant(),
     scheduledById: uuid().notNull(),
     createdAt: instant().notNull(),

@@ -1,3 +1,4 @@
+import type { TravelMode } from '../../calendar';
 import { defineKind } from '../../records';
 import type { Instant } from '../../time';
 import type { AddressFields } from '../clients/client';
@@ -17,6 +18,7 @@ export interface JobFields extends AddressFields {
   /** Minutes before the start. */
   reminders: number[];
   travelAlert: boolean;
+  travelMode: TravelMode;
 }
 
 export interface Job extends JobFields {
@@ -25,7 +27,7 @@ export interface Job extends JobFields {
   status: JobStatus;
   /** When the job was completed or cancelled; null while it is open. */
   closedAt: Instant | null;
-  /** The user who last set the start or the assignees, and who is not notified of that change. */
+  /** The user who last moved, assigned or cancelled the job, and who is not notified of it. */
   scheduledById: string;
   createdAt: Instant;
 }

@@ -41,6 +41,7 @@ export const JOB_DEFAULTS = {
   notes: null,
   reminders: [30],
   travelAlert: true,
+  travelMode: 'driving',
 } satisfies Partial<JobFields>;
 
 const jobFieldSchemas = {
@@ -53,6 +54,7 @@ const jobFieldSchemas = {
   notes: eventFieldSchemas.notes.label('Instructions'),
   reminders: eventFieldSchemas.reminders,
   travelAlert: eventFieldSchemas.travelAlert,
+  travelMode: eventFieldSchemas.travelMode,
 } satisfies Record<keyof JobFields, Joi.Schema>;
 
 function requireClient(records: RecordReader, businessId: string, clientId: string): Client {
@@ -128,11 +130,17 @@ export function canWorkerSetStatus(currentStatus: JobStatus, status: JobStatus):
   return currentStatus !== 'cancelled' && status !== 'cancelled';
 }
 
-function getStatusChanges(job: Job, status: JobStatus, changedAt: Instant, records: RecordReader) {
+function getStatusChanges(
+  job: Job,
+  status: JobStatus,
+  changedAt: Instant,
+  { records, userId }: CommandContext,
+): Change[] {
   if (status === job.status) return [];
   if (isOpenStatus(status)) return [updateRecord(jobKind, job.id, { status, closedAt: null })];
+  const scheduledById = status === 'cancelled' ? userId : undefined;
   return [
-    updateRecord(jobKind, job.id, { status, closedAt: changedAt }),
+    updateRecord(jobKind, job.id, { status, closedAt: changedAt, scheduledById }),
     // A timer that started after the tap is later work, and keeps running.
     ...stopRunningEntries(
       records,
@@ -182,7 +190,7 @@ export const updateJob = defineCommand<JobPatch>({
     requireWriteAccess(context, job.businessId, isWorkerEdit ? 'worker' : 'admin');
     return [
       ...getFieldChanges(job, fields, context),
-      ...getStatusChanges(job, status ?? job.status, statusChangedAt ?? now, records),
+      ...getStatusChanges(job, status ?? job.status, statusChangedAt ?? now, context),
     ];
   },
 });

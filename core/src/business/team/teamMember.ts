@@ -55,3 +55,11 @@ export function listTeamMembers(records: RecordReader, businessId: string): Team
     ({ id }) => id,
   );
 }
+
+export function getMemberName(
+  records: RecordReader,
+  businessId: string,
+  userId: string | null,
+): string {
+  return findTeamMember(records, businessId, userId)?.displayName ?? 'Former member';
+}

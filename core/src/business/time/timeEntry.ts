@@ -1,5 +1,6 @@
+import type { TimeRange } from '../../calendar';
 import { defineKind, type RecordReader } from '../../records';
-import type { Instant } from '../../time';
+import { MINUTE_MS, type Instant } from '../../time';
 
 export interface TimeEntry {
   id: string;
@@ -28,4 +29,14 @@ export function findRunningEntry(records: RecordReader, userId: string): TimeEnt
 /** A running entry is measured up to `now`. */
 export function getElapsedMs({ startedAt, endedAt }: TimeEntry, now: Instant): number {
   return Math.max(0, Date.parse(endedAt ?? now) - Date.parse(startedAt));
+}
+
+/** A running entry ends at `now`. */
+export function getEntryRange({ startedAt, endedAt }: TimeEntry, now: Instant): TimeRange {
+  return { start: startedAt, end: endedAt ?? (now > startedAt ? now : startedAt) };
+}
+
+/** Drops the seconds of both ends, so that the result agrees with the times that are displayed. */
+export function countWorkedMinutes({ start, end }: TimeRange): number {
+  return Math.floor(Date.parse(end) / MINUTE_MS) - Math.floor(Date.parse(start) / MINUTE_MS);
 }

@@ -33,25 +33,39 @@ function isOverlapping(first: TimeEntry, second: TimeEntry): boolean {
   return endsAfter(first, laterStart) && endsAfter(second, laterStart);
 }
 
-function assertValidPeriod(entry: TimeEntry, { records, now }: CommandContext): void {
-  const { id, businessId, userId, startedAt, endedAt } = entry;
+function listOtherEntries({ id, businessId, userId }: TimeEntry, { records }: CommandContext) {
+  // Entries of deleted accounts all have a null `userId`, although different people made them.
+  if (userId === null) return [];
+  return records
+    .listBy(timeEntryKind, 'userId', userId)
+    .filter((other) => other.id !== id && other.businessId === businessId);
+}
+
+/** A typed start has no seconds, so it moves to the end of an entry that ends within that minute. */
+function alignStart(startedAt: Instant, otherEntries: TimeEntry[]): Instant {
+  const nextMinute = addMinutes(startedAt, 1);
+  const ends = otherEntries.flatMap(({ endedAt }) =>
+    endedAt !== null && endedAt > startedAt && endedAt < nextMinute ? endedAt : [],
+  );
+  return ends.sort().pop() ?? startedAt;
+}
+
+/** Returns `typedEntry` with its start aligned, or throws if its period is not allowed. */
+function validatePeriod(typedEntry: TimeEntry, context: CommandContext): TimeEntry {
+  const otherEntries = listOtherEntries(typedEntry, context);
+  const entry = { ...typedEntry, startedAt: alignStart(typedEntry.startedAt, otherEntries) };
+  const { startedAt, endedAt } = entry;
   if (endedAt !== null && endedAt <= startedAt) {
     throw createInputError({ endedAt: 'The end must be after the start.' });
   }
-  if ((endedAt ?? startedAt) > addMinutes(now, CLOCK_SKEW_MINUTES)) {
+  if ((endedAt ?? startedAt) > addMinutes(context.now, CLOCK_SKEW_MINUTES)) {
     const field = endedAt === null ? 'startedAt' : 'endedAt';
     throw createInputError({ [field]: 'Time cannot be logged in the future.' });
   }
-  // Entries of deleted accounts all have a null `userId`, although different people made them.
-  if (userId === null) return;
-  const hasOverlap = records
-    .listBy(timeEntryKind, 'userId', userId)
-    .some(
-      (other) => other.id !== id && other.businessId === businessId && isOverlapping(entry, other),
-    );
-  if (hasOverlap) {
+  if (otherEntries.some((other) => isOverlapping(entry, other))) {
     throw createInputError({ startedAt: 'This overlaps time that is already logged.' });
   }
+  return entry;
 }
 
 /** Adds finished time by hand, for `userId` or by default for the caller. */
@@ -74,8 +88,7 @@ export const createTimeEntry = defineCommand<
     if (!findMembership(context.records, businessId, userId)) {
       throw createInputError({ userId: 'Choose someone who is in the team.' });
     }
-    const entry = { ...input, businessId, userId };
-    assertValidPeriod(entry, context);
+    const entry = validatePeriod({ ...input, businessId, userId }, context);
     return [createRecord(timeEntryKind, entry)];
   },
 });
@@ -87,8 +100,8 @@ export const updateTimeEntry = defineCommand<Partial<Period> & { id: string }>({
   getChanges({ id, ...period }, context) {
     const entry = requireRecord(context.records, timeEntryKind, id);
     requireWriteAccess(context, entry.businessId, getRoleForEntriesOf(entry.userId, context));
-    assertValidPeriod({ ...entry, ...period }, context);
-    return [updateRecord(timeEntryKind, id, period)];
+    const { startedAt, endedAt } = validatePeriod({ ...entry, ...period }, context);
+    return [updateRecord(timeEntryKind, id, { startedAt, endedAt })];
   },
 });
 

@@ -12,6 +12,7 @@ import {
 } from '@daycomb/core/business';
 import { createNotFoundError } from '@daycomb/core/errors';
 import { eq, sql } from 'drizzle-orm';
+import { requireMedia } from '../../media/access';
 import { serveCommand } from '../../sync/commandRoute';
 import { readRecords } from '../../sync/readRecords';
 import type { SyncedTable } from '../../sync/syncedTable';
@@ -51,16 +52,18 @@ export const jobChildCommands = [
   serveCommand(deleteJobNote, { prepare: (write, { id }) => loadChild(write, syncedJobNotes, id) }),
 
   serveCommand(createJobPhoto, {
-    async prepare(write, { jobId }) {
+    async prepare(write, { jobId, storageKey }) {
       await loadSiblings(write, syncedJobPhotos, jobId);
+      await requireMedia(write, storageKey, 'image');
     },
   }),
   serveCommand(deleteJobPhoto, {
     prepare: (write, { id }) => loadChild(write, syncedJobPhotos, id),
   }),
   serveCommand(createSignature, {
-    async prepare(write, { jobId }) {
+    async prepare(write, { jobId, imageKey }) {
       await loadSiblings(write, syncedSignatures, jobId);
+      await requireMedia(write, imageKey, 'image');
     },
   }),
 ];
