@@ -25,6 +25,11 @@ export function getEventLink(eventId: string, occurrence?: LocalDateTime): strin
   return `/events/${eventId}${query}`;
 }
 
+/** Also the key of the occurrence's entry. */
+export function getOccurrenceLink(event: CalendarEvent, { originalStart }: Occurrence): string {
+  return getEventLink(event.id, isSeries(event) ? originalStart : undefined);
+}
+
 export function createEventEntry(
   records: RecordReader,
   event: CalendarEvent,
@@ -33,7 +38,7 @@ export function createEventEntry(
 ): CalendarEntry {
   const { start, end, allDay } = occurrence;
   const category = findCategoryOrDefault(records, occurrence.categoryId);
-  const link = getEventLink(event.id, isSeries(event) ? occurrence.originalStart : undefined);
+  const link = getOccurrenceLink(event, occurrence);
   return {
     key: link,
     title: occurrence.title,

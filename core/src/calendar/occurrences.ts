@@ -1,5 +1,6 @@
+import { sortBy } from '../collections';
 import { findRuleEnd, listRuleStarts } from '../recurrence';
-import { toInstant, toLocalDateTime, type LocalDate, type LocalDateTime } from '../time';
+import { addDays, toInstant, toLocalDateTime, type LocalDate, type LocalDateTime } from '../time';
 import { isSeries, type CalendarEvent, type EventTiming, type OccurrenceFields } from './event';
 
 /** An event before its date bounds are computed. */
@@ -60,6 +61,8 @@ export function findOccurrence(
   event: EventDraft,
   originalStart: LocalDateTime,
 ): Occurrence | undefined {
+  // A link from outside the app can carry any text.
+  if (Number.isNaN(Date.parse(`${originalStart}Z`))) return undefined;
   const exception = event.exceptions[originalStart];
   const exists = exception === undefined ? isScheduledStart(event, originalStart) : exception;
   return exists ? buildOccurrence(event, originalStart) : undefined;
@@ -84,6 +87,15 @@ export function listOccurrences(
     return getEarliestStart(occurrence) <= start && start <= latestStart;
   });
   return [...scheduled, ...overridden];
+}
+
+/** The first occurrence within a year from `date`, or else the event's first. */
+export function findNearestOccurrence(event: EventDraft, date: LocalDate): Occurrence | undefined {
+  for (const firstDate of [date, getLocalStart(event).slice(0, 10)]) {
+    const occurrences = listOccurrences(event, firstDate, addDays(firstDate, 366));
+    if (occurrences.length > 0) return sortBy(occurrences, ({ start }) => start)[0];
+  }
+  return undefined;
 }
 
 /** Completes `event` with `firstDate` and `lastDate`. Every write of an event goes through it. */

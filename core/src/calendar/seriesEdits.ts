@@ -2,9 +2,11 @@ import { createInputError } from '../errors';
 import {
   alignDateToRule,
   findNextRuleStart,
+  formatRule,
   getRemainingRule,
   localizeRule,
   moveRule,
+  parseRule,
   setRuleUntil,
 } from '../recurrence';
 import { addDays, countDaysBetween, type LocalDate, type LocalDateTime } from '../time';
@@ -19,6 +21,7 @@ import {
 } from './occurrences';
 
 const TIMING_KEYS = ['start', 'end', 'allDay', 'timeZone'];
+const MAX_ALIGNMENT_ATTEMPT_COUNT = 366;
 
 function getStartDate(timing: EventTiming): LocalDate {
   return getLocalStart(timing).slice(0, 10);
@@ -92,21 +95,31 @@ export function editEvent(
   return { ...edited, exceptions };
 }
 
-/** The date near the series' start from which `rrule` reaches `targetDate`. */
-function findMovedStartDate(
+/** The date near `startDate` from which `rrule` reaches `targetDate`, the edited occurrence's. */
+function findAlignedStartDate(
   startDate: LocalDate,
   dayShift: number,
-  rrule: string | null,
+  rrule: string,
   targetDate: LocalDate,
 ): LocalDate {
+  const endlessRule = formatRule({ ...parseRule(rrule), COUNT: undefined, UNTIL: undefined });
+  const alignedTarget = alignDateToRule(endlessRule, targetDate);
   const shiftedDate = addDays(startDate, dayShift);
-  if (!rrule || dayShift === 0) return shiftedDate;
-  const target = `${targetDate}T00:00:00`;
-  const matchingDate = [startDate, shiftedDate]
-    .sort()
-    .map((date) => alignDateToRule(rrule, date))
-    .find((date) => findNextRuleStart({ rrule, start: `${date}T00:00:00` }, target) === target);
-  return matchingDate ?? shiftedDate;
+  if (shiftedDate === targetDate) return alignedTarget;
+
+  let date = alignDateToRule(endlessRule, dayShift < 0 ? shiftedDate : startDate);
+  // A rule with an interval reaches the target from only some of its matching dates.
+  for (
+    let attemptCount = 0;
+    attemptCount < MAX_ALIGNMENT_ATTEMPT_COUNT && date < alignedTarget;
+    attemptCount++
+  ) {
+    const recurrence = { rrule: endlessRule, start: `${date}T00:00:00` };
+    if (findNextRuleStart(recurrence, `${alignedTarget}T00:00:00`)?.startsWith(alignedTarget))
+      return date;
+    date = alignDateToRule(endlessRule, addDays(date, 1));
+  }
+  return alignedTarget;
 }
 
 /** Applies an edit of `occurrence` to its whole series. Times in `fields` are that occurrence's. */
@@ -115,12 +128,16 @@ export function editAllOccurrences(
   occurrence: Occurrence,
   fields: Partial<EventFields>,
 ): EventDraft {
-  const timing = mergeTiming(occurrence, fields);
   if (event.rrule && fields.rrule === null) {
     // The occurrence on screen is the one that remains when the repeat is turned off.
     const { start, end, originalStart } = occurrence;
     return editEvent(event, { start, end, ...event.exceptions[originalStart], ...fields });
   }
+  // A new rule can move the first occurrence, so it is treated as a change of timing.
+  const timing = mergeTiming(
+    occurrence,
+    fields.rrule ? { start: occurrence.start, ...fields } : fields,
+  );
   if (!timing) return editEvent(event, fields);
 
   const originalDate = occurrence.originalStart.slice(0, 10);
@@ -128,7 +145,10 @@ export function editAllOccurrences(
   const targetDate = isDateChanged ? getStartDate(timing) : originalDate;
   const dayShift = countDaysBetween(originalDate, targetDate);
   const rrule = fields.rrule ?? (event.rrule && moveRule(event.rrule, originalDate, targetDate));
-  const startDate = findMovedStartDate(getStartDate(event), dayShift, rrule, targetDate);
+  const startDate =
+    rrule && rrule !== event.rrule
+      ? findAlignedStartDate(getStartDate(event), dayShift, rrule, targetDate)
+      : addDays(getStartDate(event), dayShift);
   const seriesTiming = moveTiming(timing, startDate + getLocalStart(timing).slice(10));
 
   const exceptions = { ...event.exceptions };

@@ -80,6 +80,18 @@ test('renaming all replaces the name of a renamed occurrence', () => {
   expect(series.listEntries().map(({ title }) => title)).toEqual(['Dive', 'Dive', 'Dive']);
 });
 
+test('a new rule for all keeps the edited occurrence and adds no stray first one', () => {
+  const series = createSeries();
+  series.update('all', SECOND, { rrule: 'FREQ=WEEKLY;INTERVAL=2;BYDAY=TU;COUNT=2' });
+  expect(series.listSummaries()).toEqual(['03-09T15:15 Swim', '03-23T15:15 Swim']);
+});
+
+test('moving all from the first occurrence starts the series on the new date', () => {
+  const series = createSeries();
+  series.update('all', '2027-03-02T15:15:00', createTimes('2027-04-07', '15:15'));
+  expect(series.listSummaries()[0]).toBe('04-07T15:15 Swim');
+});
+
 test('turning the repeat off keeps the edited occurrence', () => {
   const series = createSeries();
   series.update('all', SECOND, { rrule: null });

@@ -1,3 +1,5 @@
+import type { EntryBar } from '@daycomb/core/calendar';
+
 /** One hour is a little more than the smallest touch target. */
 export const HOUR_HEIGHT = 52;
 export const HOUR_AXIS_WIDTH = 38;
@@ -9,4 +11,16 @@ export function toPercentage(part: number, total: number): `${number}%` {
 
 export function convertMinutesToPoints(minuteCount: number): number {
   return (minuteCount * HOUR_HEIGHT) / 60;
+}
+
+/** `inset` shortens each end by that fraction of a day's width. */
+export function getBarExtent(
+  { firstDayIndex, lastDayIndex }: EntryBar,
+  dayCount: number,
+  inset = 0,
+) {
+  return {
+    left: toPercentage(firstDayIndex + inset, dayCount),
+    width: toPercentage(lastDayIndex - firstDayIndex + 1 - 2 * inset, dayCount),
+  };
 }

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { MonthView } from '@/components/calendar/MonthView';
+import { SwipePager } from '@/components/calendar/SwipePager';
+import { TimelineView } from '@/components/calendar/TimelineView';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { Row } from '@/components/common/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
+import {
+  CALENDAR_VIEWS,
+  selectDate,
+  selectView,
+  turnPage,
+  useCalendarPage,
+} from '@/stores/calendar/page';
+import { useClock } from '@/stores/clock';
+import { openScreen } from '@/stores/navigation';
+
+function openNewEvent() {
+  openScreen('NewEvent', { date: useCalendarPage.getState().selectedDate ?? undefined });
+}
+
+function CalendarControls() {
+  const { t } = useTranslation();
+  const view = useCalendarPage((page) => page.view);
+  return (
+    <>
+      <Segments
+        value={view}
+        options={CALENDAR_VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`) }))}
+        onChange={selectView}
+      />
+      <Row align="stretch">
+        <IconButton
+          icon="chevronLeft"
+          label={t(`calendar.previous.${view}`)}
+          onPress={() => turnPage(-1)}
+        />
+        <Button fills isCompact label={t('calendar.goToToday')} onPress={() => selectDate(null)} />
+        <IconButton
+          icon="chevronRight"
+          label={t(`calendar.next.${view}`)}
+          onPress={() => turnPage(1)}
+        />
+        <IconButton
+          variant="primary"
+          icon="plus"
+          label={t('calendar.event.new')}
+          onPress={openNewEvent}
+        />
+      </Row>
+    </>
+  );
+}
+
+/** The only part of the screen that renders again when the page turns. */
+function CalendarPage() {
+  const { view, selectedDate } = useCalendarPage();
+  const date = useClock((clock) => selectedDate ?? clock.today);
+  return view === 'month' ? (
+    <MonthView date={date} />
+  ) : (
+    <TimelineView date={date} isWeek={view === 'week'} />
+  );
+}
+
+export function CalendarScreen() {
+  return (
+    <Screen scrolls={false} footer={<CalendarControls />}>
+      <SwipePager onTurnPage={turnPage}>
+        <CalendarPage />
+      </SwipePager>
+    </Screen>
+  );
+}

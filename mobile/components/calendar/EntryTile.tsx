@@ -1,0 +1,67 @@
+import type { CalendarEntry } from '@daycomb/core/calendar';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { getMarkColor } from '@/constants/theme';
+import { openEntry } from '@/stores/calendar/navigation';
+import { joinDetails } from '@/stores/format';
+import { usePalette } from '@/stores/theme';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+const TINT_ALPHA = '38';
+const VERTICAL_INSET = 5;
+const LINE_HEIGHTS = { tiny: 15, caption: 18 };
+
+type Props = {
+  entry: CalendarEntry;
+  /** When the entry happens, for screen readers. */
+  periodLabel: string;
+  /** A second line, for a tile as wide as the screen. */
+  details?: string;
+  frame: Pick<ViewStyle, 'top' | 'left' | 'width'> & { height: number };
+};
+
+/** An entry in the hour grid or the all-day row. */
+export function EntryTile({ entry, periodLabel, details, frame }: Props) {
+  const color = getMarkColor(entry.color, usePalette());
+  const size = details === undefined ? 'tiny' : 'caption';
+  const lineCount = Math.max(1, Math.floor((frame.height - VERTICAL_INSET) / LINE_HEIGHTS[size]));
+  const showsDetails = Boolean(details) && lineCount > 1;
+  return (
+    <Touchable
+      aria-label={joinDetails(entry.title, periodLabel, entry.label)}
+      onPress={() => openEntry(entry)}
+      style={[
+        styles.tile,
+        details !== undefined && styles.wide,
+        frame,
+        { borderTopColor: color, backgroundColor: color + TINT_ALPHA },
+      ]}
+    >
+      <Text size={size} numberOfLines={showsDetails ? lineCount - 1 : lineCount}>
+        {entry.title}
+      </Text>
+      {showsDetails && (
+        <Text size="tiny" numberOfLines={1}>
+          {details}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    position: 'absolute',
+    minWidth: 0,
+    minHeight: 0,
+    justifyContent: 'flex-start',
+    paddingTop: 2,
+    paddingLeft: 2,
+    borderTopWidth: 3,
+    borderRadius: 3,
+    overflow: 'hidden',
+    // Leaves a gap between neighbours, whose percentage widths cannot subtract one.
+    transform: [{ scaleX: 0.96 }],
+  },
+  wide: { paddingLeft: 6, paddingRight: 6, transform: [{ scaleX: 0.99 }] },
+});

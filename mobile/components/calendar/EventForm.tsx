@@ -1,0 +1,61 @@
+import type { ComponentProps } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { EventFormValues } from '@/stores/calendar/eventForm';
+import { Field } from '../forms/Field';
+import { FormScreen } from '../forms/FormScreen';
+import { TextRow } from '../forms/TextRow';
+import { CategoryRow } from './CategoryRow';
+import { EventOverviewCard } from './EventOverviewCard';
+import { EventTimingRows } from './EventTimingRows';
+import { RemindersRow } from './RemindersRow';
+
+type Props = Pick<
+  ComponentProps<typeof FormScreen<EventFormValues>>,
+  'title' | 'onSave' | 'actions'
+> & {
+  initialValues: EventFormValues;
+  /** The key of the edited entry. A new event has none. */
+  entryKey?: string;
+};
+
+export function EventForm({ initialValues, entryKey, ...screenProps }: Props) {
+  const { t } = useTranslation();
+  const form = useForm<EventFormValues>({ defaultValues: initialValues });
+  const isAllDay = useWatch({ control: form.control, name: 'allDay' });
+
+  return (
+    <FormScreen form={form} {...screenProps}>
+      <EventOverviewCard form={form} entryKey={entryKey} />
+      <Field
+        form={form}
+        name="title"
+        render={(field) => (
+          <TextRow
+            {...field}
+            label={t('calendar.fields.title')}
+            autoFocus={!initialValues.title}
+            enterKeyHint="done"
+          />
+        )}
+      />
+      <EventTimingRows form={form} />
+      <Field form={form} name="categoryId" render={(field) => <CategoryRow {...field} />} />
+      <Field
+        form={form}
+        name="locationName"
+        render={(field) => <TextRow {...field} label={t('calendar.fields.location')} />}
+      />
+      <Field
+        form={form}
+        name="reminders"
+        render={(field) => <RemindersRow {...field} isAllDay={isAllDay} />}
+      />
+      <Field
+        form={form}
+        name="notes"
+        render={(field) => <TextRow {...field} label={t('calendar.fields.notes')} multiline />}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,70 @@
+import { layOutBars, type CalendarEntry } from '@daycomb/core/calendar';
+import { listDates, type LocalDate } from '@daycomb/core/time';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getMarkColor } from '@/constants/theme';
+import { selectDate } from '@/stores/calendar/page';
+import { useLocale } from '@/stores/clock';
+import { useFormatter } from '@/stores/format';
+import { openScreen } from '@/stores/navigation';
+import { usePalette } from '@/stores/theme';
+import { Row } from '../common/Layout';
+import { DateCell } from './DateCell';
+import { DAYS_PER_WEEK, getBarExtent } from './geometry';
+
+const MAX_BAR_ROW_COUNT = 3;
+const FIRST_BAR_TOP = 32;
+const BAR_ROW_HEIGHT = 6;
+/** The gap at each end of a bar, as a fraction of a day's width. */
+const BAR_INSET = 0.14;
+
+type Props = { firstDate: LocalDate; selectedDate: LocalDate; entries: CalendarEntry[] };
+
+/** One week of the month grid, with a thin bar for each of a day's first entries. */
+export function MonthWeekRow({ firstDate, selectedDate, entries }: Props) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { formatDate } = useFormatter();
+  const bars = layOutBars(entries, firstDate, DAYS_PER_WEEK, useLocale().zone);
+
+  return (
+    <Row gap={0}>
+      {listDates(firstDate, DAYS_PER_WEEK).map((date, index) => (
+        <DateCell
+          key={index}
+          date={date}
+          label={t('calendar.dayWithEntries', {
+            date: formatDate(date, 'full'),
+            count: bars.filter((bar) => bar.firstDayIndex <= index && index <= bar.lastDayIndex)
+              .length,
+          })}
+          isSelected={date === selectedDate}
+          onPress={selectDate}
+          onLongPress={() => openScreen('NewEvent', { date })}
+          style={[styles.cell, date.slice(0, 7) !== selectedDate.slice(0, 7) && styles.otherMonth]}
+        />
+      ))}
+      {bars
+        .filter(({ rowIndex }) => rowIndex < MAX_BAR_ROW_COUNT)
+        .map((bar, index) => (
+          <View
+            key={index}
+            style={[
+              styles.bar,
+              getBarExtent(bar, DAYS_PER_WEEK, BAR_INSET),
+              {
+                top: FIRST_BAR_TOP + bar.rowIndex * BAR_ROW_HEIGHT,
+                backgroundColor: getMarkColor(bar.entry.color, palette),
+              },
+            ]}
+          />
+        ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { height: 54, justifyContent: 'flex-start' },
+  otherMonth: { opacity: 0.65 },
+  bar: { position: 'absolute', height: 4, borderRadius: 2, pointerEvents: 'none' },
+});
