@@ -194,6 +194,53 @@ CREATE TABLE "events" (
 	CONSTRAINT "events_owner_uid_unique" UNIQUE("owner_id","uid")
 );
 --> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"job_id" uuid,
+	"kind" text NOT NULL,
+	"number" text,
+	"status" text NOT NULL,
+	"currency" text NOT NULL,
+	"lines" jsonb NOT NULL,
+	"prices_include_tax" boolean NOT NULL,
+	"subtotal" bigint NOT NULL,
+	"tax" bigint NOT NULL,
+	"total" bigint NOT NULL,
+	"amount_paid" bigint NOT NULL,
+	"notes" text,
+	"issue_date" date,
+	"due_date" date,
+	"valid_until" date,
+	"quote_id" uuid,
+	"replaced_id" uuid,
+	"mail" jsonb,
+	"client_answered_at" timestamp with time zone,
+	"external_id" text,
+	"synced_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	"frozen_parties" jsonb,
+	"frozen_logo_key" uuid,
+	CONSTRAINT "documents_not_overpaid" CHECK ("documents"."amount_paid" between 0 and abs("documents"."total"))
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"document_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"method" text NOT NULL,
+	"status" text NOT NULL,
+	"date" date NOT NULL,
+	"processor_ref" text,
+	"reversal_reason" text,
+	"reversed_at" timestamp with time zone,
+	"carried_amount" bigint NOT NULL,
+	"source_payment_id" uuid,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -259,6 +306,11 @@ ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_user_id_users_id_fk" FOR
 ALTER TABLE "categories" ADD CONSTRAINT "categories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_counters" ADD CONSTRAINT "feed_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -289,5 +341,13 @@ CREATE INDEX "time_entries_job_id_index" ON "time_entries" USING btree ("job_id"
 CREATE INDEX "time_entries_business_id_index" ON "time_entries" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "categories_user_id_index" ON "categories" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_category_id_index" ON "events" USING btree ("category_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "documents_business_id_number_index" ON "documents" USING btree ("business_id","number");--> statement-breakpoint
+CREATE INDEX "documents_client_id_index" ON "documents" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "documents_job_id_index" ON "documents" USING btree ("job_id") WHERE "documents"."job_id" is not null;--> statement-breakpoint
+CREATE INDEX "documents_quote_id_index" ON "documents" USING btree ("quote_id") WHERE "documents"."quote_id" is not null;--> statement-breakpoint
+CREATE INDEX "documents_frozen_logo_key_index" ON "documents" USING btree ("frozen_logo_key") WHERE "documents"."frozen_logo_key" is not null;--> statement-breakpoint
+CREATE INDEX "documents_sent_deadline_index" ON "documents" USING btree (coalesce("due_date", "valid_until")) WHERE "documents"."status" = 'sent';--> statement-breakpoint
+CREATE INDEX "payments_business_id_index" ON "payments" USING btree ("business_id");--> statement-breakpoint
+CREATE INDEX "payments_document_id_index" ON "payments" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "media_files_uploader_id_index" ON "media_files" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "feed_entries_user_id_position_index" ON "feed_entries" USING btree ("user_id","position");
