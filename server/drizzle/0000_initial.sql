@@ -194,6 +194,17 @@ CREATE TABLE "events" (
 	CONSTRAINT "events_owner_uid_unique" UNIQUE("owner_id","uid")
 );
 --> statement-breakpoint
+CREATE TABLE "countdowns" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"emoji" text,
+	"target_at" timestamp with time zone NOT NULL,
+	"target_date" date,
+	"archived" boolean NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "documents" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -241,6 +252,27 @@ CREATE TABLE "payments" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "habit_logs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"habit_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"count" smallint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "habits" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"weekdays" jsonb NOT NULL,
+	"target_per_day" smallint NOT NULL,
+	"reminder_time" text,
+	"archived" boolean NOT NULL,
+	"start_date" date NOT NULL,
+	"past_schedules" jsonb NOT NULL,
+	"skips" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -283,6 +315,29 @@ CREATE TABLE "idempotency_keys" (
 	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "todo_lists" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"sort_order" integer NOT NULL,
+	"sort_by" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "todos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"list_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"notes" text,
+	"priority" text NOT NULL,
+	"due_date" date,
+	"reminder_time" text,
+	"rrule" text,
+	"source_link" text,
+	"done" boolean NOT NULL,
+	"done_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "businesses" ADD CONSTRAINT "businesses_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_items" ADD CONSTRAINT "checklist_items_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -306,15 +361,20 @@ ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_user_id_users_id_fk" FOR
 ALTER TABLE "categories" ADD CONSTRAINT "categories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "countdowns" ADD CONSTRAINT "countdowns_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "habit_logs" ADD CONSTRAINT "habit_logs_habit_id_habits_id_fk" FOREIGN KEY ("habit_id") REFERENCES "public"."habits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "habits" ADD CONSTRAINT "habits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_counters" ADD CONSTRAINT "feed_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "todo_lists" ADD CONSTRAINT "todo_lists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "todos" ADD CONSTRAINT "todos_list_id_todo_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."todo_lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "email_codes_email_index" ON "email_codes" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_handle_prefix_index" ON "users" USING btree ("handle" text_pattern_ops);--> statement-breakpoint
@@ -341,6 +401,7 @@ CREATE INDEX "time_entries_job_id_index" ON "time_entries" USING btree ("job_id"
 CREATE INDEX "time_entries_business_id_index" ON "time_entries" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "categories_user_id_index" ON "categories" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_category_id_index" ON "events" USING btree ("category_id");--> statement-breakpoint
+CREATE INDEX "countdowns_user_id_index" ON "countdowns" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "documents_business_id_number_index" ON "documents" USING btree ("business_id","number");--> statement-breakpoint
 CREATE INDEX "documents_client_id_index" ON "documents" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "documents_job_id_index" ON "documents" USING btree ("job_id") WHERE "documents"."job_id" is not null;--> statement-breakpoint
@@ -349,5 +410,9 @@ CREATE INDEX "documents_frozen_logo_key_index" ON "documents" USING btree ("froz
 CREATE INDEX "documents_sent_deadline_index" ON "documents" USING btree (coalesce("due_date", "valid_until")) WHERE "documents"."status" = 'sent';--> statement-breakpoint
 CREATE INDEX "payments_business_id_index" ON "payments" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "payments_document_id_index" ON "payments" USING btree ("document_id");--> statement-breakpoint
+CREATE INDEX "habit_logs_habit_id_date_index" ON "habit_logs" USING btree ("habit_id","date");--> statement-breakpoint
+CREATE INDEX "habits_user_id_index" ON "habits" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_files_uploader_id_index" ON "media_files" USING btree ("uploader_id");--> statement-breakpoint
-CREATE INDEX "feed_entries_user_id_position_index" ON "feed_entries" USING btree ("user_id","position");
+CREATE INDEX "feed_entries_user_id_position_index" ON "feed_entries" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "todo_lists_user_id_index" ON "todo_lists" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "todos_list_id_index" ON "todos" USING btree ("list_id");

@@ -1,0 +1,5 @@
+export * from './commands';
+export * from './habit';
+export * from './progress';
+export * from './reminders';
+export * from './skips';

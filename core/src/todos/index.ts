@@ -1,0 +1,4 @@
+export * from './listCommands';
+export * from './repeats';
+export * from './todo';
+export * from './todoCommands';
