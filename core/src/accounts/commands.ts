@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import { defineCommand, updateRecord } from '../records';
-import { textSchema } from '../validation';
+import { idSchema, textSchema } from '../validation';
 import { MESSAGE_POLICIES, userKind, type User } from './user';
 
 export const MAX_REMINDER_MINUTES = 40_320;
@@ -20,6 +20,7 @@ export type AccountFields = Partial<
     User,
     | 'handle'
     | 'displayName'
+    | 'avatarKey'
     | 'messagePolicy'
     | 'readReceipts'
     | 'holidayCountry'
@@ -33,6 +34,7 @@ export const updateAccount = defineCommand<AccountFields>({
   schema: Joi.object({
     handle: handleSchema,
     displayName: displayNameSchema,
+    avatarKey: idSchema.allow(null),
     messagePolicy: Joi.valid(...MESSAGE_POLICIES),
     readReceipts: Joi.boolean(),
     holidayCountry: Joi.string()
@@ -43,4 +45,13 @@ export const updateAccount = defineCommand<AccountFields>({
     defaultReminder: Joi.number().integer().min(0).max(MAX_REMINDER_MINUTES).allow(null),
   }),
   getChanges: (fields, { userId }) => [updateRecord(userKind, userId, fields)],
+});
+
+/** Has its own lane, because it waits for the photo's upload. */
+export const updateAvatar = defineCommand<Pick<User, 'avatarKey'>>({
+  method: 'PUT',
+  path: '/me/avatar',
+  lane: 'avatar',
+  schema: Joi.object({ avatarKey: idSchema.allow(null).required() }),
+  getChanges: updateAccount.getChanges,
 });

@@ -1,0 +1,7 @@
+export * from './conversation';
+export * from './conversationCommands';
+export * from './frames';
+export * from './message';
+export * from './messageEdits';
+export * from './people';
+export * from './policy';
