@@ -1,7 +1,8 @@
-import { updateAccount } from '@daycomb/core/accounts';
+import { updateAccount, updateAvatar, type AccountFields } from '@daycomb/core/accounts';
 import { Refusal } from '@daycomb/core/errors';
 import { and, eq, ne } from 'drizzle-orm';
 import type { ServerFeature } from '../feature';
+import { requireMedia } from '../media/access';
 import { serveCommand } from '../sync/commandRoute';
 import type { UserWrite } from '../sync/write';
 import { deleteAccount } from './accounts';
@@ -17,14 +18,16 @@ async function assertHandleAvailable({ db, userId }: UserWrite, handle: string):
   throw new Refusal(409, 'handle_taken', message, { handle: message });
 }
 
+async function prepareAccountUpdate(write: UserWrite, { handle, avatarKey }: AccountFields) {
+  if (handle) await assertHandleAvailable(write, handle);
+  if (avatarKey) await requireMedia(write, avatarKey, 'image');
+}
+
 export const accountsFeature: ServerFeature = {
   syncedTables: [syncedUsers],
   commands: [
-    serveCommand(updateAccount, {
-      async prepare(write, { handle }) {
-        if (handle) await assertHandleAvailable(write, handle);
-      },
-    }),
+    serveCommand(updateAccount, { prepare: prepareAccountUpdate }),
+    serveCommand(updateAvatar, { prepare: prepareAccountUpdate }),
   ],
   addPublicRoutes: addSignInRoutes,
 
