@@ -194,6 +194,81 @@ CREATE TABLE "events" (
 	CONSTRAINT "events_owner_uid_unique" UNIQUE("owner_id","uid")
 );
 --> statement-breakpoint
+CREATE TABLE "blocks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"blocked_user_id" uuid NOT NULL,
+	CONSTRAINT "blocks_pair_unique" UNIQUE("user_id","blocked_user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "contacts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"contact_user_id" uuid NOT NULL,
+	CONSTRAINT "contacts_pair_unique" UNIQUE("user_id","contact_user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "conversation_members" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"is_admin" boolean DEFAULT false NOT NULL,
+	"is_muted" boolean DEFAULT false NOT NULL,
+	"read_seq" integer DEFAULT 0 NOT NULL,
+	"invited_by_id" uuid,
+	"joined_at" timestamp with time zone NOT NULL,
+	"removed_at" timestamp with time zone,
+	CONSTRAINT "conversation_members_unique" UNIQUE("conversation_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"type" text NOT NULL,
+	"name" text,
+	"pair_key" uuid,
+	"creator_id" uuid,
+	"version" integer DEFAULT 0 NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"rev" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "conversations_pair_key_unique" UNIQUE("pair_key")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"rev" integer DEFAULT 0 NOT NULL,
+	"sender_id" uuid,
+	"client_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"body" text,
+	"attachment_key" uuid,
+	"file_name" text,
+	"size_bytes" integer,
+	"aspect_ratio" double precision,
+	"invite" jsonb,
+	"reply_to_seq" integer,
+	"reactions" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "messages_seq_unique" UNIQUE("conversation_id","seq"),
+	CONSTRAINT "messages_client_id_unique" UNIQUE("sender_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"reporter_id" uuid,
+	"conversation_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"details" text,
+	"transcript" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "countdowns" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -361,6 +436,17 @@ ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_user_id_users_id_fk" FOR
 ALTER TABLE "categories" ADD CONSTRAINT "categories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_user_id_users_id_fk" FOREIGN KEY ("blocked_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_contact_user_id_users_id_fk" FOREIGN KEY ("contact_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_invited_by_id_users_id_fk" FOREIGN KEY ("invited_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "countdowns" ADD CONSTRAINT "countdowns_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -401,6 +487,14 @@ CREATE INDEX "time_entries_job_id_index" ON "time_entries" USING btree ("job_id"
 CREATE INDEX "time_entries_business_id_index" ON "time_entries" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "categories_user_id_index" ON "categories" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_category_id_index" ON "events" USING btree ("category_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_user_id");--> statement-breakpoint
+CREATE INDEX "contacts_contact_user_id_index" ON "contacts" USING btree ("contact_user_id");--> statement-breakpoint
+CREATE INDEX "conversation_members_user_id_index" ON "conversation_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "conversation_members_invited_by_id_index" ON "conversation_members" USING btree ("invited_by_id");--> statement-breakpoint
+CREATE INDEX "conversations_creator_id_index" ON "conversations" USING btree ("creator_id");--> statement-breakpoint
+CREATE INDEX "messages_conversation_id_rev_index" ON "messages" USING btree ("conversation_id","rev") WHERE rev > 0;--> statement-breakpoint
+CREATE INDEX "messages_attachment_key_index" ON "messages" USING btree ("attachment_key") WHERE attachment_key is not null;--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "countdowns_user_id_index" ON "countdowns" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "documents_business_id_number_index" ON "documents" USING btree ("business_id","number");--> statement-breakpoint
 CREATE INDEX "documents_client_id_index" ON "documents" USING btree ("client_id");--> statement-breakpoint
