@@ -7,6 +7,7 @@ import {
   toLocalDate,
   type LocalDate,
 } from '@daycomb/core/time';
+import { getSamplePlace } from '../server/travel/gazetteer';
 import type { SampleAccounts } from './sampleAccounts';
 
 type SampleEvent = Partial<EventFields> & { category: 'Work' | 'Family' | 'Self' };
@@ -48,7 +49,8 @@ function listSampleEvents(today: LocalDate, zone: string): SampleEvent[] {
       category: 'Family',
       ...createTimes(firstMonday, 1, '15:15', '16:00'),
       rrule: 'FREQ=WEEKLY;BYDAY=TU,TH',
-      locationName: 'Hillside School',
+      ...getSamplePlace('school'),
+      travelAlert: true,
       reminders: [30],
       notes: 'Bring the swim bag.',
     },
@@ -57,7 +59,8 @@ function listSampleEvents(today: LocalDate, zone: string): SampleEvent[] {
       category: 'Family',
       ...createTimes(firstMonday, 5, '10:00', '11:30'),
       rrule: 'FREQ=WEEKLY;BYDAY=SA',
-      locationName: 'Riverside Pool',
+      ...getSamplePlace('pool'),
+      travelAlert: true,
       reminders: [60],
     },
     {
@@ -79,7 +82,8 @@ function listSampleEvents(today: LocalDate, zone: string): SampleEvent[] {
       title: 'Lunch with Sam',
       category: 'Family',
       ...createTimes(today, 0, '13:00', '14:00'),
-      locationName: 'Corner Cafe',
+      ...getSamplePlace('cafe'),
+      travelAlert: true,
     },
     {
       title: 'Film night',
@@ -91,7 +95,8 @@ function listSampleEvents(today: LocalDate, zone: string): SampleEvent[] {
       title: 'Dentist',
       category: 'Self',
       ...createTimes(today, 3, '11:30', '12:15'),
-      locationName: 'Mill Lane Dental',
+      ...getSamplePlace('dentist'),
+      travelAlert: true,
       reminders: [60, 1440],
     },
     { title: 'Budget', category: 'Work', ...createTimes(today, 3, '12:00', '13:30') },

@@ -8,6 +8,7 @@ import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { Hexagon } from '@/components/icons/Hexagon';
+import { PlaceCard } from '@/components/travel/PlaceCard';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { ListRow } from '@/components/ui/ListRow';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
@@ -98,9 +99,7 @@ function EventDetail({ selected }: { selected: SelectedEvent }) {
           </Text>
         </Card>
       )}
-      {entry.locationName !== null && (
-        <ListRow icon="pin" title={entry.locationName} subtitle={t('calendar.fields.location')} />
-      )}
+      <PlaceCard place={entry} travelMode={entry.travelMode} />
       {event.rrule !== null && (
         <ListRow
           icon="repeat"

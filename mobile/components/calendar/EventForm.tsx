@@ -7,6 +7,7 @@ import { FormScreen } from '../forms/FormScreen';
 import { TextRow } from '../forms/TextRow';
 import { CategoryRow } from './CategoryRow';
 import { EventOverviewCard } from './EventOverviewCard';
+import { EventPlaceRows } from './EventPlaceRows';
 import { EventTimingRows } from './EventTimingRows';
 import { RemindersRow } from './RemindersRow';
 
@@ -41,11 +42,7 @@ export function EventForm({ initialValues, entryKey, ...screenProps }: Props) {
       />
       <EventTimingRows form={form} />
       <Field form={form} name="categoryId" render={(field) => <CategoryRow {...field} />} />
-      <Field
-        form={form}
-        name="locationName"
-        render={(field) => <TextRow {...field} label={t('calendar.fields.location')} />}
-      />
+      <EventPlaceRows form={form} />
       <Field
         form={form}
         name="reminders"

@@ -10,9 +10,8 @@ import { Field } from '../forms/Field';
 import type { FieldProps } from '../forms/FieldRow';
 import { ToggleRow } from '../forms/ToggleRow';
 import { RepeatRow } from './RepeatRow';
+import { setFormValues } from './setFormValues';
 import { TimeZoneRow } from './TimeZoneRow';
-
-const AS_USER_EDIT = { shouldDirty: true };
 
 function TimeRow({ isAllDay, ...field }: FieldProps<LocalDateTime> & { isAllDay: boolean }) {
   if (!isAllDay) return <DateAndTimeRow {...field} />;
@@ -34,28 +33,25 @@ export function EventTimingRows({ form }: Props) {
   const [start, allDay] = useWatch({ control: form.control, name: ['start', 'allDay'] });
 
   function setStart(newStart: LocalDateTime) {
-    const moved = moveFormStart(form.getValues(), newStart);
-    form.setValue('start', moved.start, AS_USER_EDIT);
-    form.setValue('end', moved.end, AS_USER_EDIT);
-    form.setValue('rrule', moved.rrule, AS_USER_EDIT);
+    setFormValues(form, moveFormStart(form.getValues(), newStart));
     form.clearErrors('end');
   }
 
   function setRule(rrule: string | null) {
     if (rrule === form.getValues('rrule')) return;
     if (rrule) setStart(alignDateToRule(rrule, start.slice(0, 10)) + start.slice(10));
-    form.setValue('rrule', rrule, AS_USER_EDIT);
-    form.setValue('isRuleEdited', true);
+    setFormValues(form, { rrule, isRuleEdited: true });
   }
 
   /** The default reminder would fire at an odd time such as 08:50, so all day swaps it for 09:00. */
   function setAllDay(isAllDay: boolean) {
-    form.setValue('allDay', isAllDay, AS_USER_EDIT);
+    setFormValues(form, { allDay: isAllDay });
     const { defaultReminder } = getUser();
     if (defaultReminder === null) return;
     const [previousDefault, newDefault] = isAllDay ? [defaultReminder, 0] : [0, defaultReminder];
-    if (form.getValues('reminders').join() === String(previousDefault))
-      form.setValue('reminders', [newDefault], AS_USER_EDIT);
+    if (form.getValues('reminders').join() === String(previousDefault)) {
+      setFormValues(form, { reminders: [newDefault] });
+    }
   }
 
   return (
