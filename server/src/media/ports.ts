@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import type { WebFetcher } from '../linkPreviews/ports';
 
 export interface MediaStore {
   /** Resolves once the `sizeBytes` bytes of `content` are stored durably. */
@@ -11,4 +12,5 @@ export interface MediaStore {
 
 export interface MediaAdapters {
   mediaStore: MediaStore;
+  webFetcher: WebFetcher;
 }

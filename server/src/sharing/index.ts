@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../feature';
+import { addLinkPreviewRoute } from '../linkPreviews/routes';
 
-export const sharingFeature: ServerFeature = {};
+export const sharingFeature: ServerFeature = { addRoutes: addLinkPreviewRoute };

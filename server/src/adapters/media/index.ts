@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import type { MediaAdapters, MediaStore } from '../../media/ports';
 import { readEnvironment, type Environment } from '../../settings';
+import { createWebFetcher } from '../linkPreviews/webFetcher';
 import { createDiskMediaStore } from './diskMediaStore';
 import { createS3MediaStore, type S3Settings } from './s3MediaStore';
 
@@ -34,5 +35,5 @@ function createMediaStore(environment: Environment): MediaStore {
 }
 
 export function createMediaAdapters(environment: Environment): MediaAdapters {
-  return { mediaStore: createMediaStore(environment) };
+  return { mediaStore: createMediaStore(environment), webFetcher: createWebFetcher() };
 }

@@ -1,0 +1,22 @@
+export const MAX_URL_LENGTH = 2048;
+
+export interface LinkPreview {
+  title: string;
+  description: string | null;
+  /** A data URI, so that showing a preview makes no request to the linked site. */
+  imageUri: string | null;
+}
+
+/** The response of `POST /link-previews`. Every failure gives null, whatever its cause. */
+export interface LinkPreviewResponse {
+  preview: LinkPreview | null;
+}
+
+export function isWebUrl(url: string): boolean {
+  return /^https?:\/\/[^\s/]/i.test(url);
+}
+
+/** The host that a browser would connect to, or '' if `url` is invalid. */
+export function getDisplayHost(url: string): string {
+  return URL.canParse(url) ? new URL(url).host.replace(/^www\./, '') : '';
+}
