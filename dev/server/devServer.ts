@@ -7,6 +7,7 @@ import { readSettings, type Environment } from '@daycomb/server/settings';
 import { startAccountingStandIn } from './accounting';
 import { createDatabaseIfMissing } from './database';
 import { createDevFeature } from './devFeature';
+import { createSampleWebFetcher, sampleWebsite } from './linkPreviews';
 import { startMailbox } from './mailbox';
 import { startPlansStandIn } from './plans';
 import { LOOPBACK_HOST, type StandIn } from './standIn';
@@ -45,6 +46,7 @@ async function startStandIns() {
     plans: await startPlansStandIn(),
     terminal: await startTerminalStandIn(),
     travel: await startTravelStandIn(),
+    sampleWebsite,
   };
 }
 
@@ -69,7 +71,11 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     ...Object.assign({}, ...standInList.map((standIn) => standIn.environment)),
     ...options.environment,
   };
-  const adapters = { ...createAdapters(environment), ...options.adapters };
+  const adapters = {
+    ...createAdapters(environment),
+    webFetcher: createSampleWebFetcher(url),
+    ...options.adapters,
+  };
   const server = await startServer(readSettings(environment), adapters, [
     ...features,
     createDevFeature(standInList),

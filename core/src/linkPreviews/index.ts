@@ -15,8 +15,3 @@ export interface LinkPreviewResponse {
 export function isWebUrl(url: string): boolean {
   return /^https?:\/\/[^\s/]/i.test(url);
 }
-
-/** The host that a browser would connect to, or '' if `url` is invalid. */
-export function getDisplayHost(url: string): string {
-  return URL.canParse(url) ? new URL(url).host.replace(/^www\./, '') : '';
-}

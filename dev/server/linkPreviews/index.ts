@@ -17,7 +17,7 @@ const SAMPLE_PAGE = `<!doctype html>
 export const sampleWebsite: StandIn = {
   environment: {},
   addRoutes(router) {
-    router.get('/dev/web/lido', (_request, response) => {
+    router.get('/web/lido', (_request, response) => {
       // The browser build shows pages in a frame.
       response.removeHeader('X-Frame-Options');
       response.removeHeader('Content-Security-Policy');

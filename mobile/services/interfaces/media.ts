@@ -44,10 +44,29 @@ export interface CameraPreviewProps {
   onError(): void;
 }
 
+export interface WebPageHandle {
+  goBack(): void;
+}
+
+export interface WebPageState {
+  url: string;
+  canGoBack: boolean;
+  isLoading: boolean;
+}
+
+export interface WebPageProps {
+  ref: RefObject<WebPageHandle | null>;
+  url: string;
+  onStateChange(state: WebPageState): void;
+  onError(): void;
+}
+
 export interface MediaServices {
   images: ImageService;
   openMediaStorage(userId: string): MediaStorage;
   /** Resolves to whether the permission is granted. */
   requestCameraPermission(): Promise<boolean>;
   CameraPreview: ComponentType<CameraPreviewProps>;
+  /** Navigates to http and https URLs only. */
+  WebPage: ComponentType<WebPageProps>;
 }
