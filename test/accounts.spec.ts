@@ -24,6 +24,8 @@ test('a new user signs in with an emailed code and completes onboarding', async 
   await phone.fillField('Handle', `@${handle.toUpperCase()}`);
   await phone.tapButton('Continue');
   await phone.tapButton('Allow');
+  await expect(phone.getText('Know when to leave')).toBeVisible();
+  await phone.tapButton('Skip');
 
   await phone.tapButton('Settings');
   await expect(phone.getText(`@${handle} | ${email}`)).toBeVisible();

@@ -7,6 +7,7 @@ import {
   type RouteQuery,
 } from '@daycomb/core/travel';
 import { useCallback } from 'react';
+import type { ApiClient } from '@/services/api/apiClient';
 import { reportError } from '../feedback';
 import { useRemoteData } from '../remoteData';
 import { getSession } from '../session';
@@ -20,8 +21,10 @@ type CachedRoute = [routeKey: string, travelMinutes: number];
 const pendingLookups = new Map<string, Promise<number | null>>();
 
 /** Asks the server and caches nothing, so `from` may be the device's position. Null on failure. */
-export async function fetchTravelMinutes({ from, to, mode }: RouteQuery): Promise<number | null> {
-  const { api } = getSession();
+export async function fetchTravelMinutes(
+  api: ApiClient,
+  { from, to, mode }: RouteQuery,
+): Promise<number | null> {
   const query = { from: formatCoordinates(from), to: formatCoordinates(to), mode };
   try {
     const { durationSeconds } = await api.get<{ durationSeconds: number }>('/route', query);
@@ -33,11 +36,11 @@ export async function fetchTravelMinutes({ from, to, mode }: RouteQuery): Promis
 }
 
 async function readThroughCache(routeKey: string, query: RouteQuery): Promise<number | null> {
-  const { storage } = getSession();
+  const { api, storage } = getSession();
   const cachedMinutes = new Map(await storage.readJson<CachedRoute[]>(STORAGE_KEY)).get(routeKey);
   if (cachedMinutes !== undefined) return cachedMinutes;
 
-  const travelMinutes = await fetchTravelMinutes(query);
+  const travelMinutes = await fetchTravelMinutes(api, query);
   if (travelMinutes === null) return null;
   // Read again, because other lookups may have finished during the request.
   const routes = (await storage.readJson<CachedRoute[]>(STORAGE_KEY)) ?? [];
