@@ -57,7 +57,7 @@ function resolveTarget(input: CountdownTargetInput): CountdownTarget | undefined
 }
 
 /** The countdowns that count towards the plan's limit. Not localized: the server has no zone. */
-export function listCountedCountdowns({ records, now }: CommandContext): Countdown[] {
+function listCountedCountdowns({ records, now }: CommandContext): Countdown[] {
   return records.list(countdownKind).filter((countdown) => isCountdownActive(countdown, now));
 }
 
@@ -65,7 +65,7 @@ export function assertCanAddCountdown(context: CommandContext): void {
   assertWithinLimit(getUserPlan(context), 'countdowns', listCountedCountdowns(context).length + 1);
 }
 
-export function assertCountdownEditable(context: CommandContext, id: string): void {
+function assertCountdownEditable(context: CommandContext, id: string): void {
   assertEditable(getUserPlan(context), 'countdowns', listCountedCountdowns(context), id);
 }
 

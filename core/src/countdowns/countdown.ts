@@ -26,7 +26,7 @@ export function localizeCountdown(countdown: Countdown, zone: string): Countdown
   return targetDate ? { ...countdown, targetAt: getDayStart(targetDate, zone) } : countdown;
 }
 
-export function getDaysRemaining({ targetAt }: Countdown, now: Instant): number {
+export function getDaysRemaining({ targetAt }: Pick<Countdown, 'targetAt'>, now: Instant): number {
   return Math.ceil((Date.parse(targetAt) - Date.parse(now)) / DAY_MS);
 }
 

@@ -41,7 +41,7 @@ const todoDateSchema = dateSchema
   .message('{#label} must be between 1900 and 2999');
 
 export const todoFieldSchemas = {
-  listId: idSchema,
+  listId: idSchema.label('List'),
   title: textSchema.max(MAX_TODO_TITLE_LENGTH).label('Title'),
   notes: createOptionalTextSchema(MAX_TODO_NOTES_LENGTH).label('Notes'),
   priority: Joi.valid(...TODO_PRIORITIES).label('Priority'),
