@@ -34,6 +34,7 @@ import { TodayTodosCard } from '@/components/todos/TodayTodosCard';
 import { useClock } from '@/stores/clock';
 import { openNewCountdown } from '@/stores/countdowns/countdowns';
 import type { AppFeature } from '@/stores/feature';
+import { runAction } from '@/stores/feedback';
 import { openNewHabit } from '@/stores/habits/actions';
 import { answerHabitReminder, planHabitReminders } from '@/stores/habits/reminders';
 import { openScreen } from '@/stores/navigation';
@@ -99,8 +100,8 @@ export const listsFeature: AppFeature = {
     CountdownArchive: { Component: CountdownArchiveScreen },
   },
   linkActions: {
-    'habits/:habitId/done/:date': answerHabitReminder,
-    'todos/:id/done/:date': answerTodoReminder,
+    'habits/:habitId/done/:date': (params) => runAction(() => answerHabitReminder(params)),
+    'todos/:id/done/:date': (params) => runAction(() => answerTodoReminder(params)),
   },
   todayCards: [
     { order: 30, Component: TodayHabitsCard },
