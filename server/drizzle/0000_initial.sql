@@ -1,3 +1,49 @@
+CREATE TABLE "accounting_authorizations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"grant_id" text,
+	"organisations" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "accounting_connections" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"status" text NOT NULL,
+	"tenant_id" text NOT NULL,
+	"tenant_name" text NOT NULL,
+	"grant_id" text,
+	"options" jsonb,
+	"options_read_at" timestamp with time zone,
+	"sales_account_id" text,
+	"payment_account_id" text,
+	"tax_types" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"pending_count" integer DEFAULT 0 NOT NULL,
+	"last_sync_at" timestamp with time zone,
+	"last_error" text,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"retry_at" timestamp with time zone,
+	"is_rate_limited" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "accounting_grants" (
+	"id" text PRIMARY KEY NOT NULL,
+	"encrypted_tokens" text NOT NULL,
+	"refresh_leased_until" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "accounting_records" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"record_type" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"revision" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"due_at" timestamp with time zone,
+	"message" text,
+	"failure_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "authorization_codes" (
 	"code_hash" text PRIMARY KEY NOT NULL,
 	"email" text NOT NULL,
@@ -354,6 +400,15 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "leased_jobs" (
+	"name" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"due_at" timestamp with time zone,
+	"worker_id" uuid,
+	"leased_until" timestamp with time zone,
+	CONSTRAINT "leased_jobs_name_subject_id_pk" PRIMARY KEY("name","subject_id")
+);
+--> statement-breakpoint
 CREATE TABLE "media_files" (
 	"key" uuid PRIMARY KEY NOT NULL,
 	"uploader_id" uuid,
@@ -390,6 +445,31 @@ CREATE TABLE "idempotency_keys" (
 	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "card_accounts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"merchant_account" text NOT NULL,
+	"encrypted_api_key" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "card_charges" (
+	"payment_id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"poi_id" text NOT NULL,
+	"service_id" text NOT NULL,
+	"currency" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"state" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"last_active_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "card_terminals" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"poi_id" text NOT NULL,
+	"enrolled_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "todo_lists" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -413,6 +493,12 @@ CREATE TABLE "todos" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "accounting_authorizations" ADD CONSTRAINT "accounting_authorizations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "accounting_authorizations" ADD CONSTRAINT "accounting_authorizations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "accounting_authorizations" ADD CONSTRAINT "accounting_authorizations_grant_id_accounting_grants_id_fk" FOREIGN KEY ("grant_id") REFERENCES "public"."accounting_grants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "accounting_connections" ADD CONSTRAINT "accounting_connections_id_businesses_id_fk" FOREIGN KEY ("id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "accounting_connections" ADD CONSTRAINT "accounting_connections_grant_id_accounting_grants_id_fk" FOREIGN KEY ("grant_id") REFERENCES "public"."accounting_grants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "accounting_records" ADD CONSTRAINT "accounting_records_business_id_accounting_connections_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."accounting_connections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "businesses" ADD CONSTRAINT "businesses_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_items" ADD CONSTRAINT "checklist_items_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -459,8 +545,15 @@ ALTER TABLE "media_files" ADD CONSTRAINT "media_files_uploader_id_users_id_fk" F
 ALTER TABLE "feed_counters" ADD CONSTRAINT "feed_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_accounts" ADD CONSTRAINT "card_accounts_id_businesses_id_fk" FOREIGN KEY ("id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_charges" ADD CONSTRAINT "card_charges_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_charges" ADD CONSTRAINT "card_charges_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_terminals" ADD CONSTRAINT "card_terminals_business_id_card_accounts_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."card_accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "todo_lists" ADD CONSTRAINT "todo_lists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "todos" ADD CONSTRAINT "todos_list_id_todo_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."todo_lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "accounting_connections_grant_id_index" ON "accounting_connections" USING btree ("grant_id");--> statement-breakpoint
+CREATE INDEX "accounting_records_business_id_index" ON "accounting_records" USING btree ("business_id");--> statement-breakpoint
+CREATE INDEX "accounting_records_due_index" ON "accounting_records" USING btree ("business_id","record_type","created_at") WHERE "accounting_records"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "email_codes_email_index" ON "email_codes" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_handle_prefix_index" ON "users" USING btree ("handle" text_pattern_ops);--> statement-breakpoint
@@ -506,7 +599,10 @@ CREATE INDEX "payments_business_id_index" ON "payments" USING btree ("business_i
 CREATE INDEX "payments_document_id_index" ON "payments" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "habit_logs_habit_id_date_index" ON "habit_logs" USING btree ("habit_id","date");--> statement-breakpoint
 CREATE INDEX "habits_user_id_index" ON "habits" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "leased_jobs_claimable_index" ON "leased_jobs" USING btree ("name",coalesce(leased_until, due_at));--> statement-breakpoint
 CREATE INDEX "media_files_uploader_id_index" ON "media_files" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "feed_entries_user_id_position_index" ON "feed_entries" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "card_charges_business_id_index" ON "card_charges" USING btree ("business_id");--> statement-breakpoint
+CREATE INDEX "card_terminals_business_id_index" ON "card_terminals" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "todo_lists_user_id_index" ON "todo_lists" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "todos_list_id_index" ON "todos" USING btree ("list_id");
