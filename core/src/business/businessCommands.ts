@@ -96,6 +96,7 @@ export const createBusiness = defineCommand<BusinessPatch & Pick<Business, 'name
         role: 'owner',
         status: 'active',
         invitedAt: now,
+        invitedById: null,
         displayName,
         handle,
         businessName,

@@ -2,6 +2,7 @@ export * from './business';
 export * from './businessCommands';
 export * from './clients/client';
 export * from './clients/clientCommands';
+export * from './clients/contactUrls';
 export * from './contactSchemas';
 export * from './jobs/assignmentChanges';
 export * from './jobs/checklistCommands';

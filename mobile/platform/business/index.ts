@@ -1,3 +1,4 @@
 import type { BusinessServices } from '@/services/interfaces/business';
+import { SignatureCanvas } from './SignatureCanvas';
 
-export const businessServices: BusinessServices = {};
+export const businessServices: BusinessServices = { SignatureCanvas };

@@ -1,18 +1,21 @@
 import {
   findMembership,
   findReadOnlyRefusal,
+  requireWriteAccess,
   teamMemberKind,
   type Business,
   type Membership,
 } from '@daycomb/core/business';
 import { sortBy } from '@daycomb/core/collections';
-import type { Refusal } from '@daycomb/core/errors';
+import { Refusal } from '@daycomb/core/errors';
 import type { RecordReader } from '@daycomb/core/records';
 import { useCallback } from 'react';
 import { create } from 'zustand';
 import type { Session } from '@/services/session';
 import { useClock } from '../clock';
-import { useRecords } from '../records';
+import { openScreen } from '../navigation';
+import { getRecords, useRecords } from '../records';
+import { getNow } from '../runtime';
 import { getSession } from '../session';
 
 const STORAGE_KEY = 'business/selectedId';
@@ -60,4 +63,15 @@ export function useReadOnlyRefusal(business: Business): Refusal | undefined {
   const now = useClock((clock) => clock.now);
   const { userId } = getSession();
   return useRecords((records) => findReadOnlyRefusal({ records, userId, now }, business));
+}
+
+/** Opens an editor, or throws first if the business is read-only, so that nothing is typed in vain. */
+export function openEditor(businessId: string, ...target: Parameters<typeof openScreen>): void {
+  assertWriteAccess(businessId);
+  openScreen(...target);
+}
+
+export function assertWriteAccess(businessId: string): void {
+  const context = { records: getRecords(), userId: getSession().userId, now: getNow() };
+  requireWriteAccess(context, businessId);
 }

@@ -62,6 +62,7 @@ export const teamMembers = pgTable(
     role: text({ enum: TEAM_ROLES }).notNull(),
     status: text({ enum: MEMBER_STATUSES }).notNull(),
     invitedAt: instant().notNull(),
+    invitedById: optionalUserId(),
   },
   (table) => [uniqueIndex().on(table.businessId, table.userId), index().on(table.userId)],
 );

@@ -1,4 +1,5 @@
-import { defineKind, deriveId } from '../../records';
+import { sortBy } from '../../collections';
+import { defineKind, deriveId, type RecordReader } from '../../records';
 import type { Instant } from '../../time';
 
 /** A record that belongs to a job, and is seen by everyone who sees the job. */
@@ -50,4 +51,12 @@ export const signatureKind = defineKind<Signature>('signature', ({ signedAt }) =
 /** Derived from the job, so that the primary key allows one signature per job. */
 export function getSignatureId(jobId: string): string {
   return deriveId('signature', jobId);
+}
+
+export function listJobPhotos(records: RecordReader, jobId: string): JobPhoto[] {
+  return sortBy(
+    records.listBy(jobPhotoKind, 'jobId', jobId),
+    ({ takenAt }) => takenAt,
+    ({ id }) => id,
+  );
 }

@@ -85,7 +85,12 @@ export const inviteTeamMember = defineCommand<InvitationInput, 'role'>({
     }
     assertTeamCapacity(context, membership);
 
-    const fields = { role, status: 'invited', invitedAt: now } as const;
+    const fields = {
+      role,
+      status: 'invited',
+      invitedAt: now,
+      invitedById: context.userId,
+    } as const;
     if (existingMember) return [updateRecord(teamMemberKind, existingMember.id, fields)];
     return [
       createRecord(teamMemberKind, {

@@ -17,6 +17,8 @@ export interface TeamMember {
   role: TeamRole;
   status: MemberStatus;
   invitedAt: Instant;
+  /** Null for the founder, and once the inviter's account is deleted. */
+  invitedById: string | null;
   displayName: string;
   handle: string | null;
   /** For an invited user, who does not receive the business record. */

@@ -1,4 +1,5 @@
 import type { TimeRange } from '../../calendar';
+import { sumBy } from '../../collections';
 import { defineKind, type RecordReader } from '../../records';
 import { MINUTE_MS, type Instant } from '../../time';
 
@@ -39,4 +40,8 @@ export function getEntryRange({ startedAt, endedAt }: TimeEntry, now: Instant): 
 /** Drops the seconds of both ends, so that the result agrees with the times that are displayed. */
 export function countWorkedMinutes({ start, end }: TimeRange): number {
   return Math.floor(Date.parse(end) / MINUTE_MS) - Math.floor(Date.parse(start) / MINUTE_MS);
+}
+
+export function sumWorkedMinutes(entries: TimeEntry[], now: Instant): number {
+  return sumBy(entries, (entry) => countWorkedMinutes(getEntryRange(entry, now)));
 }

@@ -100,7 +100,14 @@ export const updateTimeEntry = defineCommand<Partial<Period> & { id: string }>({
   getChanges({ id, ...period }, context) {
     const entry = requireRecord(context.records, timeEntryKind, id);
     requireWriteAccess(context, entry.businessId, getRoleForEntriesOf(entry.userId, context));
-    const { startedAt, endedAt } = validatePeriod({ ...entry, ...period }, context);
+    const { startedAt, endedAt } = validatePeriod(
+      {
+        ...entry,
+        startedAt: period.startedAt ?? entry.startedAt,
+        endedAt: period.endedAt ?? entry.endedAt,
+      },
+      context,
+    );
     return [updateRecord(timeEntryKind, id, { startedAt, endedAt })];
   },
 });

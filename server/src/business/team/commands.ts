@@ -9,6 +9,7 @@ import {
 import { and, eq, isNull } from 'drizzle-orm';
 import { syncedUsers } from '../../accounts/synced';
 import { users } from '../../accounts/tables';
+import { assertCanInvite, makeContacts } from '../../chat/contacts';
 import { serveCommand } from '../../sync/commandRoute';
 import type { UserWrite } from '../../sync/write';
 import { loadMembership, readBusinessId } from '../access';
@@ -25,11 +26,11 @@ function isMemberJob({ businessId, userId }: TeamMember) {
 async function markRowsVisibleTo(write: UserWrite, member: TeamMember): Promise<void> {
   const { stamps } = write;
   const { businessId, userId, role } = member;
-  if (role !== 'worker') return stamps.markTree(businesses, [businessId]);
+  if (role !== 'worker') return stamps.markViewerChange(businesses, [businessId]);
 
   stamps.mark(businesses, [businessId]);
   await stamps.markWhere(teamMembers, eq(teamMembers.businessId, businessId));
-  await stamps.markTree(jobs, await stamps.markWhere(jobs, isMemberJob(member)));
+  await stamps.markViewerChange(jobs, await stamps.markWhere(jobs, isMemberJob(member)));
   await stamps.markWhere(
     timeEntries,
     and(eq(timeEntries.businessId, businessId), eq(timeEntries.userId, userId)),
@@ -49,15 +50,16 @@ export const teamCommands = [
     async prepare(write, { businessId, handle }) {
       await loadMembership(write, businessId, 'admin', 'no key update');
       await write.loadWhere(syncedTeamMembers, eq(teamMembers.businessId, businessId));
-      await write.loadWhere(syncedUsers, eq(users.handle, handle));
+      const [invitee] = await write.loadWhere(syncedUsers, eq(users.handle, handle));
+      if (invitee) await assertCanInvite(write.db, write.userId, invitee.id);
     },
   }),
   serveCommand(acceptTeamInvitation, {
     async prepare(write, { id }) {
       const member = await loadTeamMember(write, id);
-      if (member.status === 'invited' && member.userId === write.userId) {
-        await markRowsVisibleTo(write, member);
-      }
+      if (member.status !== 'invited' || member.userId !== write.userId) return;
+      await markRowsVisibleTo(write, member);
+      if (member.invitedById) await makeContacts(write, member.invitedById, member.userId);
     },
   }),
   serveCommand(updateTeamMember, {
@@ -65,7 +67,7 @@ export const teamCommands = [
       const member = await loadTeamMember(write, id);
       await loadMembership(write, member.businessId, 'owner');
       if (member.status === 'active' && member.role !== role) {
-        await write.stamps.markTree(businesses, [member.businessId]);
+        await write.stamps.markViewerChange(businesses, [member.businessId]);
       }
     },
   }),
@@ -81,6 +83,6 @@ export const teamCommands = [
   }),
   serveCommand(transferBusiness, {
     prepare: (write, { id }) => loadMembership(write, id, 'owner', 'no key update'),
-    finish: (write, { id }) => write.stamps.markTree(businesses, [id]),
+    finish: (write, { id }) => write.stamps.markViewerChange(businesses, [id]),
   }),
 ];

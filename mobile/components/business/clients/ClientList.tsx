@@ -1,0 +1,62 @@
+import type { Client } from '@daycomb/core/business';
+import { searchItems } from '@daycomb/core/text';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/common/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
+import { NoMatches } from '@/components/ui/NoMatches';
+import { useClients } from '@/stores/business/clients';
+import { joinDetails } from '@/stores/format';
+import { openScreen } from '@/stores/navigation';
+import type { SectionListProps } from '../home/section';
+
+export const CLIENT_FILTERS = ['active', 'archived', 'all'] as const;
+
+type Props = SectionListProps<(typeof CLIENT_FILTERS)[number]>;
+
+function getSearchText({ name, address, email, phone }: Client): string {
+  return joinDetails(name, address, email, phone?.replace(/[^\d+]/g, ''));
+}
+
+export function ClientList({ membership: { business, isAdmin }, query, filter, header }: Props) {
+  const { t } = useTranslation();
+  const allClients = useClients(business.id);
+  const clients = useMemo(
+    () =>
+      allClients.filter(({ archived }) => filter === 'all' || archived === (filter === 'archived')),
+    [allClients, filter],
+  );
+
+  function renderClient({ id, name, address, phone, email, archived }: Client) {
+    return (
+      <ListRow
+        title={name}
+        subtitle={address ?? phone ?? email ?? undefined}
+        trailing={archived && <Chip label={t('business.clients.filters.archived')} />}
+        onPress={() => openScreen('Client', { id })}
+      />
+    );
+  }
+
+  function renderEmptyState() {
+    if (query) return <NoMatches />;
+    if (filter === 'archived')
+      return <EmptyState icon="archive" title={t('business.clients.emptyArchiveTitle')} />;
+    const message = t(
+      isAdmin ? 'business.clients.emptyMessage' : 'business.clients.emptyWorkerMessage',
+    );
+    return <EmptyState icon="person" title={t('business.clients.emptyTitle')} message={message} />;
+  }
+
+  return (
+    <List
+      items={searchItems(clients, query, getSearchText)}
+      getKey={({ id }) => id}
+      renderItem={renderClient}
+      header={header}
+      empty={renderEmptyState()}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import type { Membership } from '@daycomb/core/business';
+import type { ReactNode } from 'react';
+
+export interface SectionListProps<Filter extends string = string> {
+  membership: Membership;
+  query: string;
+  filter: Filter;
+  /** Scrolls with the rows. */
+  header: ReactNode;
+}
+
+/** One segment of Business home. */
+export interface Section<Filter extends string = string> {
+  /** The first is the default, and one of them is 'all'. */
+  filters: readonly [Filter, ...Filter[]];
+  formatFilter(filter: Filter): string;
+  renderList(props: SectionListProps<Filter>): ReactNode;
+  openNewItem(businessId: string): unknown;
+}

@@ -1,0 +1,44 @@
+import { JOB_FILTERS, type JobFilter } from '@daycomb/core/business';
+import { t } from 'i18next';
+import { openScreen } from '@/stores/navigation';
+import { createId } from '@/stores/runtime';
+import { CLIENT_FILTERS, ClientList } from '../clients/ClientList';
+import { JobList } from '../jobs/JobList';
+import { TEAM_FILTERS, TeamList } from '../team/TeamList';
+import type { Section } from './section';
+
+function defineSection<Filter extends string>(section: Section<Filter>): Section {
+  return section;
+}
+
+function formatJobFilter(filter: JobFilter): string {
+  if (filter === 'all') return t('business.all');
+  return filter === 'current' ? t('business.jobs.current') : t(`business.jobs.statuses.${filter}`);
+}
+
+export const SECTIONS = {
+  jobs: defineSection({
+    filters: JOB_FILTERS,
+    formatFilter: formatJobFilter,
+    renderList: (props) => <JobList {...props} />,
+    openNewItem: (businessId) => openScreen('JobEditor', { businessId }),
+  }),
+  clients: defineSection({
+    filters: CLIENT_FILTERS,
+    formatFilter: (filter) => t(`business.clients.filters.${filter}`),
+    renderList: (props) => <ClientList {...props} />,
+    openNewItem: (businessId) => openScreen('ClientEditor', { businessId, id: createId() }),
+  }),
+  team: defineSection({
+    filters: TEAM_FILTERS,
+    formatFilter: (filter) => t(`business.team.filters.${filter}`),
+    renderList: (props) => <TeamList {...props} />,
+    openNewItem: (businessId) => openScreen('TeamInvite', { businessId }),
+  }),
+};
+
+export type SectionName = keyof typeof SECTIONS;
+
+export function listSectionNames(isAdmin: boolean): SectionName[] {
+  return isAdmin ? ['jobs', 'clients', 'team'] : ['jobs', 'clients', 'team'];
+}
