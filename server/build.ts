@@ -1,8 +1,11 @@
 import { build } from 'esbuild';
 import packageJson from './package.json';
 
-// Core exports TypeScript source, so it is the one dependency that is bundled.
-const external = Object.keys(packageJson.dependencies).filter((name) => name !== '@daycomb/core');
+// Node cannot import these as they are: core exports TypeScript, and cldr-core exports JSON.
+const BUNDLED_DEPENDENCIES = ['@daycomb/core', 'cldr-core'];
+const external = Object.keys(packageJson.dependencies).filter(
+  (name) => !BUNDLED_DEPENDENCIES.includes(name),
+);
 
 await build({
   entryPoints: ['src/main.ts'],

@@ -18,6 +18,8 @@ export interface Settings {
   logLevel: string;
 }
 
+export class SettingsError extends Error {}
+
 /** Validates the named variables and throws one error that lists every invalid one. */
 export function readEnvironment<Variables>(
   environment: Environment,
@@ -29,7 +31,7 @@ export function readEnvironment<Variables>(
     stripUnknown: true,
   });
   // Joi's own error object holds every variable's value, secrets included.
-  if (result.error) throw new Error(`Invalid settings: ${result.error.message}`);
+  if (result.error) throw new SettingsError(`Invalid settings: ${result.error.message}`);
   return result.value;
 }
 
