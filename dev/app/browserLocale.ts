@@ -4,7 +4,7 @@ type LocaleWithWeekInfo = Intl.Locale & { getWeekInfo?(): { firstDay: number } }
 
 export function readBrowserLocale(): LocaleSettings {
   const locale: LocaleWithWeekInfo = new Intl.Locale(navigator.language).maximize();
-  const { timeZone, hour12 } = new Intl.DateTimeFormat(locale, {
+  const { timeZone, hour12 } = new Intl.DateTimeFormat(navigator.language, {
     hour: 'numeric',
   }).resolvedOptions();
   return {

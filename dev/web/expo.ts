@@ -29,8 +29,12 @@ export function spawnExpo(expoArguments: string[], stdio: StdioOptions): ChildPr
   });
 }
 
-/** Writes a minified browser build of the dev entry to `BUILD_DIRECTORY`. */
+/**
+ * Writes a minified browser build of the dev entry to `BUILD_DIRECTORY`.
+ * Set REUSE_BUILD=1 to keep the last build, when only tests or the server have changed.
+ */
 export async function buildWebApp(): Promise<void> {
+  if (process.env.REUSE_BUILD) return;
   const expo = spawnExpo(['export', '--platform', 'web'], ['ignore', 'ignore', 'inherit']);
   const [exitCode] = await once(expo, 'exit');
   if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);

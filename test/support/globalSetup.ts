@@ -1,6 +1,1 @@
-import { buildWebApp } from '../../dev/web/expo';
-
-/** Set REUSE_BUILD=1 to skip the build when only tests or the server have changed. */
-export default async function setUpJourneys() {
-  if (!process.env.REUSE_BUILD) await buildWebApp();
-}
+export { buildWebApp as default } from '../../dev/web/expo';
