@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { XeroAccount, XeroTaxRate } from '@daycomb/server/adapters/accounting/xeroOptions';
 
-const BANK_FIELDS = { Type: 'BANK', Class: 'ASSET', BankAccountType: 'BANK', CurrencyCode: 'GBP' };
+const BANK_FIELDS = { Type: 'BANK', BankAccountType: 'BANK', CurrencyCode: 'GBP' };
 
 export const CURRENCIES = ['GBP', 'EUR', 'USD', 'AUD', 'NZD', 'CAD', 'JPY', 'KWD'];
 
 export const ACCOUNTS: XeroAccount[] = [
   { Code: '090', Name: 'Current account', ...BANK_FIELDS },
   { Code: '091', Name: 'Savings account', ...BANK_FIELDS },
-  { Code: '200', Name: 'Sales', Type: 'REVENUE', Class: 'REVENUE', TaxType: 'OUTPUT2' },
-  { Code: '210', Name: 'Call-outs', Type: 'REVENUE', Class: 'REVENUE', TaxType: 'OUTPUT2' },
-  { Code: '310', Name: 'Materials', Type: 'DIRECTCOSTS', Class: 'EXPENSE', TaxType: 'INPUT2' },
+  { Code: '200', Name: 'Sales', Type: 'REVENUE', TaxType: 'OUTPUT2' },
+  { Code: '210', Name: 'Call-outs', Type: 'REVENUE', TaxType: 'OUTPUT2' },
+  { Code: '310', Name: 'Materials', Type: 'DIRECTCOSTS', TaxType: 'INPUT2' },
 ].map((account) => ({ ...account, AccountID: randomUUID(), Status: 'ACTIVE' }));
 
 export const TAX_RATES: XeroTaxRate[] = [

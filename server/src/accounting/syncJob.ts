@@ -112,7 +112,10 @@ export const syncJob: LeasedJob = {
     try {
       return await (hasOptions ? pushBatch(run, batch) : refreshOptions(run, business.currency));
     } catch (error) {
-      if (signal.aborted || !(error instanceof AccountingServiceError)) throw error;
+      if (signal.aborted) throw error;
+      if (!(error instanceof AccountingServiceError)) {
+        context.logger.error({ err: error }, 'accounting sync failed');
+      }
       return saveIfStillConnected(run, (write) => saveServiceFailure(write, connection, error));
     }
   },

@@ -6,7 +6,7 @@ import { isAnyOf } from '../db/columns';
 import { documents } from '../documents/tables';
 import { getInstant } from '../leasedJobs/leasedJob';
 import type { Write } from '../sync/write';
-import type { AccountingServiceError } from './ports';
+import { AccountingServiceError } from './ports';
 import type { PushResult } from './push';
 import { completeBatch, queueInvoices, updateConnection } from './queue';
 import type { ConnectionRow, QueuedRecord } from './tables';
@@ -14,12 +14,15 @@ import type { ConnectionRow, QueuedRecord } from './tables';
 const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = HOUR_MS;
 
-const FAILURE_MESSAGES: Record<AccountingServiceError['reason'], string> = {
+const FAILURE_MESSAGES: Record<AccountingServiceError['reason'] | 'internal', string> = {
+  internal: 'Something went wrong on our side.',
   unauthorized: 'Xero did not accept our sign-in.',
   revoked: 'Xero has ended this connection. Connect again to carry on.',
   rate_limited: 'Xero has asked us to slow down.',
   unavailable: 'Xero is not answering.',
 };
+
+const INTERNAL_FAILURE = { reason: 'internal', retryAfterMs: 0 } as const;
 
 export const NO_FAILURE = { lastError: null, retryAt: null, failureCount: 0, isRateLimited: false };
 
@@ -64,8 +67,10 @@ export async function savePushResult(
 export async function saveServiceFailure(
   write: Write,
   { id, failureCount }: ConnectionRow,
-  { reason, retryAfterMs }: AccountingServiceError,
+  error: unknown,
 ): Promise<Instant | null> {
+  const { reason, retryAfterMs } =
+    error instanceof AccountingServiceError ? error : INTERNAL_FAILURE;
   const lastError = FAILURE_MESSAGES[reason];
   if (reason === 'revoked') {
     await updateConnection(write, id, { ...NO_FAILURE, status: 'expired', lastError });

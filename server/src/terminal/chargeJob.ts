@@ -23,9 +23,9 @@ async function sendCharge(
   signal: AbortSignal,
 ): Promise<ChargeResult> {
   const processor = requireCardProcessor(context);
-  const terminal = await readTerminalAddress(context, context.db, charge);
   // After an outage the card holder has left, so the terminal must not start asking for a card.
   if (getIdleMs(context, charge) > DELIVERY_TIMEOUT_MS) return { type: 'not_charged' };
+  const terminal = await readTerminalAddress(context, context.db, charge);
   // A request to an offline terminal could not be told from a lost reply, and would stay open.
   if ((await processor.checkTerminal(terminal, signal)) !== 'reachable') {
     return { type: 'not_charged' };

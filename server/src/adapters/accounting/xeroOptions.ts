@@ -1,13 +1,14 @@
 import type { LedgerAccount, LedgerOptions } from '@daycomb/core/accounting';
 import { sortBy } from '@daycomb/core/collections';
 
+const REVENUE_ACCOUNT_TYPES = ['REVENUE', 'SALES', 'OTHERINCOME'];
+
 export interface XeroAccount {
   AccountID: string;
   Code?: string;
   Name: string;
   Type: string;
-  Class: string;
-  Status: string;
+  Status?: string;
   TaxType?: string;
   CurrencyCode?: string;
   BankAccountType?: string;
@@ -32,10 +33,10 @@ export function readOptions(
   taxRates: XeroTaxRate[],
   currency: string,
 ): LedgerOptions {
-  const activeAccounts = accounts.filter(({ Status }) => Status === 'ACTIVE');
+  const activeAccounts = accounts.filter(({ Status = 'ACTIVE' }) => Status === 'ACTIVE');
   return {
     salesAccounts: sortBy(
-      activeAccounts.filter((account) => account.Class === 'REVENUE' && account.Code),
+      activeAccounts.filter(({ Type, Code }) => REVENUE_ACCOUNT_TYPES.includes(Type) && Code),
       ({ Type }) => Number(Type === 'OTHERINCOME'),
       ({ Code = '' }) => Code,
     ).map(readAccount),
