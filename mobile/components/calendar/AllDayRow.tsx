@@ -7,6 +7,8 @@ import { EntryTile } from './EntryTile';
 import { getBarExtent, HOUR_AXIS_WIDTH } from './geometry';
 
 const BAR_ROW_HEIGHT = 28;
+/** The gap at each end of a bar, as a fraction of the row's width. */
+const BAR_INSET = 0.003;
 /** The half row shows that there are more to scroll to. */
 const MAX_VISIBLE_ROW_COUNT = 3.5;
 
@@ -29,7 +31,7 @@ export function AllDayRow({ firstDate, dayCount, entries }: Props) {
             frame={{
               top: bar.rowIndex * BAR_ROW_HEIGHT,
               height: BAR_ROW_HEIGHT - 2,
-              ...getBarExtent(bar, dayCount),
+              ...getBarExtent(bar, dayCount, BAR_INSET * dayCount),
             }}
           />
         ))}

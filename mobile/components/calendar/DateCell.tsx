@@ -12,15 +12,27 @@ type Props = {
   /** Shown above the day's number. */
   caption?: string;
   isSelected: boolean;
+  /** For a day outside the month on show. */
+  isMuted?: boolean;
   onPress(date: LocalDate): unknown;
   onLongPress?(): unknown;
   style?: StyleProp<ViewStyle>;
 };
 
 /** A day's number. Today is filled, and the selected day is outlined. */
-export function DateCell({ date, label, caption, isSelected, onPress, onLongPress, style }: Props) {
+export function DateCell({
+  date,
+  label,
+  caption,
+  isSelected,
+  isMuted,
+  onPress,
+  onLongPress,
+  style,
+}: Props) {
   const { outline } = usePalette();
   const isToday = useClock((clock) => clock.today === date);
+  const tone = isMuted ? 'secondary' : 'text';
   return (
     <Touchable
       aria-label={label}
@@ -36,9 +48,9 @@ export function DateCell({ date, label, caption, isSelected, onPress, onLongPres
         </Text>
       )}
       <Text
-        size="label"
+        size={isMuted ? 'tiny' : 'label'}
         align="center"
-        tone={isToday ? 'inverse' : 'text'}
+        tone={isToday ? 'inverse' : tone}
         maxFontSizeMultiplier={1.3}
         style={[styles.number, isToday && { backgroundColor: outline }]}
       >
@@ -57,5 +69,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  number: { minWidth: 28, paddingTop: 3, paddingBottom: 1, borderRadius: 4, overflow: 'hidden' },
+  number: {
+    minWidth: 28,
+    lineHeight: 20,
+    paddingTop: 3,
+    paddingBottom: 1,
+    borderRadius: 4,
+    overflow: 'hidden',
+  },
 });

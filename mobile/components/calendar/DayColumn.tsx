@@ -14,6 +14,9 @@ import { convertMinutesToPoints, HOUR_HEIGHT, toPercentage } from './geometry';
 import { NowLine } from './NowLine';
 
 const SLOT_MINUTES = 30;
+/** The part of its column that a tile fills. The rest separates it from its neighbour. */
+const NARROW_TILE_FRACTION = 0.96;
+const WIDE_TILE_FRACTION = 0.99;
 /** A touch that becomes a scroll within this time highlights no slot. */
 const PRESS_DELAY_MS = 120;
 
@@ -74,7 +77,10 @@ export function DayColumn({ date, entries, isWide }: Props) {
               top: convertMinutesToPoints(block.startMinute),
               height: convertMinutesToPoints(block.endMinute - block.startMinute) - 1,
               left: toPercentage(block.columnIndex, block.columnCount),
-              width: toPercentage(1, block.columnCount),
+              width: toPercentage(
+                isWide ? WIDE_TILE_FRACTION : NARROW_TILE_FRACTION,
+                block.columnCount,
+              ),
             }}
           />
         );

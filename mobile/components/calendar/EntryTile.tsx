@@ -1,15 +1,26 @@
 import type { CalendarEntry } from '@daycomb/core/calendar';
+import { getOrCreate } from '@daycomb/core/collections';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import { getMarkColor } from '@/constants/theme';
+import { colorKit } from 'reanimated-color-picker';
+import { getMarkColor, type Palette } from '@/constants/theme';
 import { openEntry } from '@/stores/calendar/navigation';
 import { joinDetails } from '@/stores/format';
 import { usePalette } from '@/stores/theme';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
-const TINT_ALPHA = '38';
+const TINT_PERCENTAGE = 30;
 const VERTICAL_INSET = 5;
 const LINE_HEIGHTS = { tiny: 15, caption: 18 };
+
+const tints = new Map<string, string>();
+
+/** Opaque, so that the hour lines do not run through the text. */
+function getTint(color: string, { inverse }: Palette): string {
+  return getOrCreate(tints, color + inverse, () =>
+    colorKit.blend(inverse, color, TINT_PERCENTAGE).hex(),
+  );
+}
 
 type Props = {
   entry: CalendarEntry;
@@ -22,7 +33,8 @@ type Props = {
 
 /** An entry in the hour grid or the all-day row. */
 export function EntryTile({ entry, periodLabel, details, frame }: Props) {
-  const color = getMarkColor(entry.color, usePalette());
+  const palette = usePalette();
+  const color = getMarkColor(entry.color, palette);
   const size = details === undefined ? 'tiny' : 'caption';
   const lineCount = Math.max(1, Math.floor((frame.height - VERTICAL_INSET) / LINE_HEIGHTS[size]));
   const showsDetails = Boolean(details) && lineCount > 1;
@@ -34,7 +46,7 @@ export function EntryTile({ entry, periodLabel, details, frame }: Props) {
         styles.tile,
         details !== undefined && styles.wide,
         frame,
-        { borderTopColor: color, backgroundColor: color + TINT_ALPHA },
+        { borderTopColor: color, backgroundColor: getTint(color, palette) },
       ]}
     >
       <Text size={size} numberOfLines={showsDetails ? lineCount - 1 : lineCount}>
@@ -60,8 +72,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 3,
     borderRadius: 3,
     overflow: 'hidden',
-    // Leaves a gap between neighbours, whose percentage widths cannot subtract one.
-    transform: [{ scaleX: 0.96 }],
   },
-  wide: { paddingLeft: 6, paddingRight: 6, transform: [{ scaleX: 0.99 }] },
+  wide: { paddingLeft: 6, paddingRight: 6 },
 });

@@ -1,5 +1,6 @@
 import { layOutBars, type CalendarEntry } from '@daycomb/core/calendar';
 import { listDates, type LocalDate } from '@daycomb/core/time';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getMarkColor } from '@/constants/theme';
@@ -25,7 +26,11 @@ export function MonthWeekRow({ firstDate, selectedDate, entries }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { formatDate } = useFormatter();
-  const bars = layOutBars(entries, firstDate, DAYS_PER_WEEK, useLocale().zone);
+  const { zone } = useLocale();
+  const bars = useMemo(
+    () => layOutBars(entries, firstDate, DAYS_PER_WEEK, zone),
+    [entries, firstDate, zone],
+  );
 
   return (
     <Row gap={0}>
@@ -41,7 +46,8 @@ export function MonthWeekRow({ firstDate, selectedDate, entries }: Props) {
           isSelected={date === selectedDate}
           onPress={selectDate}
           onLongPress={() => openScreen('NewEvent', { date })}
-          style={[styles.cell, date.slice(0, 7) !== selectedDate.slice(0, 7) && styles.otherMonth]}
+          isMuted={date.slice(0, 7) !== selectedDate.slice(0, 7)}
+          style={styles.cell}
         />
       ))}
       {bars
@@ -65,6 +71,5 @@ export function MonthWeekRow({ firstDate, selectedDate, entries }: Props) {
 
 const styles = StyleSheet.create({
   cell: { height: 54, justifyContent: 'flex-start' },
-  otherMonth: { opacity: 0.65 },
   bar: { position: 'absolute', height: 4, borderRadius: 2, pointerEvents: 'none' },
 });

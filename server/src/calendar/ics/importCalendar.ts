@@ -13,7 +13,7 @@ import { events } from '../tables';
 import { readCalendar } from './readCalendar';
 
 /** Serialising one batch blocks the event loop for a few milliseconds. */
-const INSERT_BATCH_SIZE = 1000;
+const INSERT_BATCH_SIZE = 500;
 
 async function excludeKnownEvents({ db, userId }: UserWrite, candidates: CalendarEvent[]) {
   const eventsByUid = new Map(candidates.map((event) => [event.uid, event]));
