@@ -52,11 +52,17 @@ export function assertSendable({ kind, status, lines, total }: BusinessDocument)
   if (total < 0) throw createConflictError('The total is below zero. Lower the discount first.');
 }
 
+export interface SendInput extends Partial<MailInput> {
+  id: string;
+  /** Also carries over what was paid on the replaced invoices, before the mail is composed. */
+  carryPayments?: boolean;
+}
+
 /** Online only. Locks a draft, and with `to` mails the document, also one that was sent before. */
-export const sendDocument = defineCommand<{ id: string } & Partial<MailInput>>({
+export const sendDocument = defineCommand<SendInput>({
   method: 'POST',
   path: '/documents/:id/send',
-  schema: Joi.object({ ...mailSchemas, id: idSchema.required() }),
+  schema: Joi.object({ ...mailSchemas, id: idSchema.required(), carryPayments: Joi.boolean() }),
   getChanges({ id, to }, context) {
     const { document, business, today } = requireWritableDocument(context, id);
     assertSendable(document);

@@ -68,6 +68,7 @@ export function parseDecimal(
 
 /** Reads an amount, with or without the currency's symbol or code, into minor units. */
 export function parseAmount(text: string, currency: string, decimalSeparator = '.'): ParsedNumber {
+  if (text.includes('%')) return createFailure('Type an amount, not a percentage.');
   const numberText = text.toUpperCase().replace(currency, '').replace(CURRENCY_SYMBOLS, '');
   const parsed = parseDecimal(numberText, decimalSeparator, getCurrencyDigits(currency));
   return parsed.error ? parsed : { value: toMinorUnits(parsed.value, currency) };

@@ -26,6 +26,12 @@ export async function loadDocumentWithPayments(
   return document;
 }
 
+/** Loads an invoice and the chain of void invoices that it replaces, each with its payments. */
+export async function loadWithReplacedInvoices(write: UserWrite, id: string): Promise<void> {
+  const { replacedId } = await loadDocumentWithPayments(write, id);
+  if (replacedId) await loadWithReplacedInvoices(write, replacedId);
+}
+
 /** For a write that no user makes. `today` is the date in the business's zone. */
 export async function lockDocument(
   write: Write,

@@ -6,7 +6,8 @@ import type { Router } from 'express';
 import type { ServerContext } from '../context';
 import { readInput, respondWithWrite, serveCommand } from '../sync/commandRoute';
 import type { UserWrite } from '../sync/write';
-import { loadDocumentWithPayments } from './loadDocument';
+import { startCardPayment } from '../terminal/startCardPayment';
+import { loadDocumentWithPayments, loadWithReplacedInvoices } from './loadDocument';
 import { syncedPayments } from './synced';
 import { payments } from './tables';
 
@@ -15,8 +16,12 @@ function addCreatePaymentRoute(router: Router, context: ServerContext): void {
     const input = readInput(request, createPayment.schema);
     return respondWithWrite(context, response, async (write) => {
       await loadDocumentWithPayments(write, input.documentId);
-      await write.applyCommand(createPayment, input);
+      const [firstChange] = await write.applyCommand(createPayment, input);
       const payment = requireRecord(write.records, paymentKind, input.id);
+      // A repeated request must not charge the card again.
+      if (firstChange?.type === 'create' && payment.method === 'card_tap') {
+        await startCardPayment(write, payment, input.terminalId);
+      }
       return payment;
     });
   });
@@ -28,13 +33,8 @@ async function prepareReversal(write: UserWrite, { id }: { id: string }): Promis
   await loadDocumentWithPayments(write, payment.documentId);
 }
 
-async function loadWithReplacedInvoices(write: UserWrite, { id }: { id: string }): Promise<void> {
-  const { replacedId } = await loadDocumentWithPayments(write, id);
-  if (replacedId) await loadWithReplacedInvoices(write, { id: replacedId });
-}
-
 export const paymentCommands = [
   addCreatePaymentRoute,
   serveCommand(reversePayment, { prepare: prepareReversal }),
-  serveCommand(carryPayments, { prepare: loadWithReplacedInvoices }),
+  serveCommand(carryPayments, { prepare: (write, { id }) => loadWithReplacedInvoices(write, id) }),
 ];

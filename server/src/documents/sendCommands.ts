@@ -1,11 +1,12 @@
 import { businessKind } from '@daycomb/core/business';
 import {
+  carryPayments,
   copyParties,
   documentKind,
   sendDocument,
   sendReminder,
   type BusinessDocument,
-  type MailInput,
+  type SendInput,
 } from '@daycomb/core/documents';
 import { requireRecord, type Command } from '@daycomb/core/records';
 import { eq } from 'drizzle-orm';
@@ -13,7 +14,7 @@ import { syncedClients } from '../business/synced';
 import type { RateLimit } from '../ports';
 import { readInput, respondWithWrite, type CommandRoute } from '../sync/commandRoute';
 import type { UserWrite } from '../sync/write';
-import { loadDocument } from './loadDocument';
+import { loadDocument, loadWithReplacedInvoices } from './loadDocument';
 import { enqueueMail } from './mail';
 import { documents } from './tables';
 
@@ -35,9 +36,7 @@ async function enqueueRequestedMail(write: UserWrite, documentId: string, messag
 }
 
 /** Unlike `serveCommand`, this counts the rate limit before the transaction takes a connection. */
-function serveMailCommand<Input extends { id: string } & Partial<MailInput>>(
-  command: Command<Input>,
-): CommandRoute {
+function serveMailCommand<Input extends SendInput>(command: Command<Input>): CommandRoute {
   return (router, context) => {
     router.post(command.path, async (request, response) => {
       const input = readInput(request, command.schema);
@@ -46,6 +45,10 @@ function serveMailCommand<Input extends { id: string } & Partial<MailInput>>(
         const document = await loadDocument(write, input.id);
         await write.applyCommand(command, input);
         if (document.status === 'draft') await freezeParties(write, document);
+        if (input.carryPayments && document.kind === 'invoice' && document.replacedId) {
+          await loadWithReplacedInvoices(write, input.id);
+          await write.applyCommand(carryPayments, input);
+        }
         if (input.to) await enqueueRequestedMail(write, input.id, input.message ?? null);
         return write.records.get(documentKind, input.id);
       });
