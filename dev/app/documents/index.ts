@@ -1,3 +1,4 @@
 import type { DocumentsServices } from '@/services/interfaces/documents';
+import { BrowserPdfView } from './BrowserPdfView';
 
-export const documentsServices: DocumentsServices = {};
+export const documentsServices: DocumentsServices = { PdfView: BrowserPdfView };

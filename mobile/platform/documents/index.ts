@@ -1,3 +1,4 @@
 import type { DocumentsServices } from '@/services/interfaces/documents';
+import { PdfView } from './PdfView';
 
-export const documentsServices: DocumentsServices = {};
+export const documentsServices: DocumentsServices = { PdfView };

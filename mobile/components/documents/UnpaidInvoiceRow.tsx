@@ -1,0 +1,45 @@
+import { isOverdue, type BusinessDocument } from '@daycomb/core/documents';
+import { useTranslation } from 'react-i18next';
+import { useClock } from '@/stores/clock';
+import { getDocumentTitle, toDeviceDate, useBusinessToday } from '@/stores/documents/selectors';
+import { remindClient } from '@/stores/documents/sending';
+import { useFormatter } from '@/stores/format';
+import { Button } from '../common/Button';
+import { Column, Row } from '../common/Layout';
+import { DocumentRow } from './DocumentRow';
+
+type Props = { invoice: BusinessDocument };
+
+/** An overdue invoice has a button that mails a reminder, at most once a day. */
+export function UnpaidInvoiceRow({ invoice }: Props) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const businessToday = useBusinessToday(invoice.businessId);
+  const deviceToday = useClock((clock) => clock.today);
+  const { mail } = invoice;
+  const reminderDate =
+    mail?.isReminder && mail.status !== 'failed' ? toDeviceDate(mail.requestedAt) : undefined;
+
+  return (
+    <Row align="stretch">
+      <Column fills>
+        <DocumentRow
+          document={invoice}
+          detail={
+            reminderDate &&
+            t('documents.owed.reminded', { date: formatDate(reminderDate, 'short') })
+          }
+        />
+      </Column>
+      {isOverdue(invoice, businessToday) && reminderDate !== deviceToday && (
+        <Button
+          isCompact
+          variant="primary"
+          label={t('documents.actions.remind')}
+          aria-label={t('documents.actions.remindAbout', { title: getDocumentTitle(invoice) })}
+          onPress={() => remindClient(invoice)}
+        />
+      )}
+    </Row>
+  );
+}
