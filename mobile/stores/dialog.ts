@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { create } from 'zustand';
 import type { IconName } from '@/constants/iconPaths';
 
@@ -46,6 +47,10 @@ export async function askConfirmation({
 }: DialogText & { confirmLabel: string; isDestructive?: boolean }): Promise<boolean> {
   const options = [{ value: true, label: confirmLabel, isDestructive }];
   return (await askChoice({ ...text, options })) ?? false;
+}
+
+export function confirmDeletion(title: string, message?: string): Promise<boolean> {
+  return askConfirmation({ title, message, confirmLabel: t('common.delete'), isDestructive: true });
 }
 
 /** Offers `items`, leaving out those that are `false`, and runs the chosen one. */

@@ -21,20 +21,35 @@ export function normalizeText(text: string): string {
     .replace(ACCENTS_AND_SPECIAL_LETTERS, (character) => BASE_LETTERS[character] ?? '');
 }
 
-/** The items that contain every word of `query`, in order; failing that, its fuzzy matches. */
+/**
+ * Returns a search for the items that contain every word of a query, in order; failing that, for
+ * its fuzzy matches. The items' text is normalised once, at the first query.
+ */
+export function createSearch<Item>(
+  items: readonly Item[],
+  getText: (item: Item) => string,
+): (query: string) => readonly Item[] {
+  let candidates: { item: Item; text: string }[] | undefined;
+  return (query) => {
+    const words = normalizeText(query).split(/\s+/).filter(Boolean);
+    if (words.length === 0) return items;
+
+    candidates ??= items.map((item) => ({ item, text: normalizeText(getText(item)) }));
+    const exactMatches = candidates.filter(({ text }) =>
+      words.every((word) => text.includes(word)),
+    );
+    const matches =
+      exactMatches.length > 0
+        ? exactMatches
+        : new FuzzySearch(candidates, ['text'], { sort: true }).search(words.join(''));
+    return matches.map(({ item }) => item);
+  };
+}
+
 export function searchItems<Item>(
   items: readonly Item[],
   query: string,
   getText: (item: Item) => string,
 ): readonly Item[] {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return items;
-
-  const candidates = items.map((item) => ({ item, text: normalizeText(getText(item)) }));
-  const exactMatches = candidates.filter(({ text }) => words.every((word) => text.includes(word)));
-  const matches =
-    exactMatches.length > 0
-      ? exactMatches
-      : new FuzzySearch(candidates, ['text'], { sort: true }).search(words.join(''));
-  return matches.map(({ item }) => item);
+  return createSearch(items, getText)(query);
 }
