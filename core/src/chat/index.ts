@@ -5,3 +5,4 @@ export * from './message';
 export * from './messageEdits';
 export * from './people';
 export * from './policy';
+export * from './timeline';
