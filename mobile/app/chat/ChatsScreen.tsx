@@ -1,0 +1,81 @@
+import { searchItems } from '@daycomb/core/text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChatRow } from '@/components/chat/ChatRow';
+import { IconButton } from '@/components/common/IconButton';
+import { Row } from '@/components/common/Layout';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { HeaderCard } from '@/components/ui/HeaderCard';
+import { List } from '@/components/ui/List';
+import { NoMatches } from '@/components/ui/NoMatches';
+import { Screen } from '@/components/ui/Screen';
+import { SearchInput } from '@/components/ui/SearchInput';
+import { Segments } from '@/components/ui/Segments';
+import { useChatList } from '@/stores/chat/conversations';
+import { useSummaries } from '@/stores/chat/engine';
+import { openScreen } from '@/stores/navigation';
+import { useUser } from '@/stores/records';
+
+export function ChatsScreen() {
+  const { t } = useTranslation();
+  const { handle } = useUser();
+  const lists = useChatList();
+  const summaries = useSummaries();
+  const [section, setSection] = useState<keyof typeof lists>('chats');
+  const [query, setQuery] = useState('');
+  const newChat = { label: t('chat.newChat.title'), onPress: () => openScreen('NewChat') };
+
+  const footer = (
+    <>
+      <Segments<typeof section>
+        value={section}
+        onChange={setSection}
+        options={[
+          { value: 'chats', label: t('chat.list.conversations') },
+          { value: 'requests', label: t('chat.list.requests', { count: lists.requests.length }) },
+        ]}
+      />
+      <Row align="stretch">
+        <SearchInput label={t('chat.list.search')} value={query} onChangeText={setQuery} />
+        <IconButton variant="primary" icon="plus" {...newChat} />
+      </Row>
+    </>
+  );
+  const emptyState = (
+    <EmptyState
+      icon={section === 'chats' ? 'chat' : 'mail'}
+      title={t(`chat.list.empty.${section}.title`)}
+      message={t(`chat.list.empty.${section}.message`)}
+    />
+  );
+  return (
+    <Screen scrolls={false} footer={footer}>
+      <HeaderCard
+        title={t('common.tabs.Chats')}
+        subtitle={t('chat.list.ownHandle', { handle })}
+        accessory={
+          <Row>
+            <IconButton
+              isCompact
+              icon="person"
+              label={t('chat.profile.title')}
+              onPress={() => openScreen('Profile')}
+            />
+            <IconButton
+              isCompact
+              icon="lock"
+              label={t('chat.privacy.title')}
+              onPress={() => openScreen('PrivacySettings')}
+            />
+          </Row>
+        }
+      />
+      <List
+        items={searchItems(lists[section], query, ({ title }) => title)}
+        getKey={({ conversation }) => conversation.id}
+        renderItem={(chat) => <ChatRow {...chat} summary={summaries.get(chat.conversation.id)} />}
+        empty={lists[section].length > 0 ? <NoMatches /> : emptyState}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { MAX_MESSAGE_LENGTH } from '@daycomb/core/chat';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
+import { BAR_HEIGHT, GAP, MIN_TARGET_SIZE } from '@/constants/theme';
+import { setDraftText, showAttachmentMenu, submitDraft } from '@/stores/chat/composing';
+import { updateDraft, useDraft } from '@/stores/chat/drafts';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { Input } from '../common/Input';
+import { Column, Row } from '../common/Layout';
+import { Text } from '../common/Text';
+import { FieldError } from '../forms/FieldRow';
+import { BottomBar } from '../ui/BottomBar';
+import { Quote } from './Quote';
+
+type Props = { conversationId: string; onSend(): void };
+
+export function Composer({ conversationId, onSend }: Props) {
+  const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
+  const draft = useDraft(conversationId);
+  const { edit, replyToSeq } = draft;
+  const { text } = edit ?? draft;
+  const length = text.trim().length;
+  const excessCount = length - MAX_MESSAGE_LENGTH;
+
+  const targetKey = edit?.messageId ?? replyToSeq;
+  useEffect(() => {
+    if (targetKey) inputRef.current?.focus();
+  }, [targetKey]);
+
+  function submit() {
+    submitDraft(conversationId);
+    if (!edit) onSend();
+  }
+
+  return (
+    <>
+      {targetKey !== null && (
+        <Row align="stretch">
+          <Card style={styles.target}>
+            {!edit && replyToSeq ? (
+              <Quote conversationId={conversationId} seq={replyToSeq} />
+            ) : (
+              <Text size="label">{t('chat.composer.editing')}</Text>
+            )}
+          </Card>
+          <IconButton
+            icon="close"
+            label={t(edit ? 'chat.composer.cancelEdit' : 'chat.composer.cancelReply')}
+            onPress={() =>
+              updateDraft(conversationId, edit ? { edit: null } : { replyToSeq: null })
+            }
+          />
+        </Row>
+      )}
+      {excessCount > 0 && <FieldError error={t('chat.composer.tooLong', { count: excessCount })} />}
+      <BottomBar>
+        <Column fills>
+          <Input
+            ref={inputRef}
+            multiline
+            label={t('chat.composer.label')}
+            placeholder={t('chat.composer.label')}
+            value={text}
+            onChangeText={(newText) => setDraftText(conversationId, newText)}
+            style={styles.input}
+          />
+          {!edit && (
+            <IconButton
+              isCompact
+              isOutlined={false}
+              icon="plus"
+              label={t('chat.composer.attach')}
+              onPress={() => showAttachmentMenu(conversationId).then(onSend)}
+              style={styles.attach}
+            />
+          )}
+        </Column>
+        <IconButton
+          variant="primary"
+          icon={edit ? 'check' : 'send'}
+          label={t(edit ? 'common.save' : 'chat.composer.send')}
+          disabled={length === 0 || excessCount > 0}
+          onPress={submit}
+        />
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flex: 1, justifyContent: 'center', paddingVertical: GAP },
+  input: {
+    minHeight: BAR_HEIGHT,
+    paddingTop: 20,
+    paddingBottom: GAP,
+    paddingRight: MIN_TARGET_SIZE,
+  },
+  attach: { position: 'absolute', right: 0, bottom: 0, height: BAR_HEIGHT },
+});

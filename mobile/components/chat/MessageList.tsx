@@ -1,0 +1,155 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type NativeScrollEvent } from 'react-native';
+import { GAP } from '@/constants/theme';
+import { getChatEngine } from '@/stores/chat/engine';
+import {
+  listReceiptUserIds,
+  loadMessagesAround,
+  useMessageRange,
+  type DisplayedMessage,
+} from '@/stores/chat/timeline';
+import { reportError } from '@/stores/feedback';
+import { Button } from '../common/Button';
+import { IconButton } from '../common/IconButton';
+import { Column } from '../common/Layout';
+import { EmptyState } from '../ui/EmptyState';
+import { RemoteState } from '../ui/RemoteState';
+import { MessageMenu } from './MessageMenu';
+import { MessageRow } from './MessageRow';
+
+/** With more unread messages than about one screen holds, the list opens at the first of them. */
+const SCREEN_MESSAGE_COUNT = 8;
+const ANCHOR_TO_TARGET = { startRenderingFromBottom: true };
+const ANCHOR_TO_END = {
+  ...ANCHOR_TO_TARGET,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
+
+export interface MessageListHandle {
+  showLatest(): void;
+}
+
+type Props = {
+  conversationId: string;
+  isGroup: boolean;
+  isRequest: boolean;
+  /** The message to open at and highlight. */
+  initialSeq?: number;
+  ref: Ref<MessageListHandle>;
+};
+
+/** A new `key` mounts the list again, at `seq` or else at the end. */
+type Position = { key: number; seq?: number; isHighlighted?: boolean };
+
+function getMessageKey({ senderId, clientId, id }: DisplayedMessage): string {
+  return senderId ? senderId + clientId : id;
+}
+
+export function MessageList({ conversationId, isGroup, isRequest, initialSeq, ref }: Props) {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<DisplayedMessage>>(null);
+  const [initialSummary] = useState(() => getChatEngine().summaries.all.get(conversationId));
+  const { readSeq = 0, unreadCount = 0 } = initialSummary ?? {};
+  const [position, setPosition] = useState<Position>({
+    key: 0,
+    seq: initialSeq ?? (unreadCount > SCREEN_MESSAGE_COUNT ? readSeq + 1 : undefined),
+    isHighlighted: initialSeq !== undefined,
+  });
+  const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const [menuKey, setMenuKey] = useState<string>();
+  const range = useMessageRange(conversationId, position.seq);
+  const { messages, hasOlder, hasNewer, loadOlder, loadNewer } = range;
+
+  const openMenu = useCallback(
+    (message: DisplayedMessage) => setMenuKey(getMessageKey(message)),
+    [],
+  );
+  const showMessage = useCallback(
+    async (seq: number) => {
+      await loadMessagesAround(conversationId, seq);
+      setPosition(({ key }) => ({ key: key + 1, seq, isHighlighted: true }));
+    },
+    [conversationId],
+  );
+
+  function showLatest() {
+    if (hasNewer || isScrolledBack) setPosition({ key: position.key + 1 });
+    else listRef.current?.scrollToEnd({ animated: false });
+    setIsScrolledBack(false);
+  }
+  useImperativeHandle(ref, () => ({ showLatest }));
+
+  function trackScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    setIsScrolledBack(contentSize.height - contentOffset.y > 2 * layoutMeasurement.height);
+  }
+
+  if (messages.length === 0) {
+    if (!range.isSynced || hasNewer) return <RemoteState remote={range.remote} />;
+    return (
+      <EmptyState
+        icon="chat"
+        title={t('chat.conversation.emptyTitle')}
+        message={t('chat.conversation.emptyMessage')}
+      />
+    );
+  }
+
+  const targetIndex = messages.findIndex(({ seq }) => seq === position.seq);
+  const menuMessage = menuKey && messages.find((message) => getMessageKey(message) === menuKey);
+  return (
+    <Column fills gap={0}>
+      <FlashList
+        key={position.key}
+        ref={listRef}
+        data={messages}
+        keyExtractor={getMessageKey}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item, index }) => (
+          <MessageRow
+            message={item}
+            previous={messages[index - 1]}
+            readCount={listReceiptUserIds(item).length}
+            isGroup={isGroup}
+            isFirstUnread={unreadCount > 0 && item.seq === readSeq + 1}
+            isHighlighted={index === targetIndex && position.isHighlighted === true}
+            showsLinkPreview={!isRequest}
+            onOpenMenu={openMenu}
+            onOpenSeq={showMessage}
+          />
+        )}
+        initialScrollIndex={targetIndex < 0 ? undefined : targetIndex}
+        maintainVisibleContentPosition={hasNewer ? ANCHOR_TO_TARGET : ANCHOR_TO_END}
+        ListHeaderComponent={
+          hasOlder ? (
+            <Button isCompact label={t('chat.conversation.loadEarlier')} onPress={loadOlder} />
+          ) : null
+        }
+        onStartReached={() => hasOlder && loadOlder().catch(reportError)}
+        onStartReachedThreshold={1}
+        onEndReached={() => hasNewer && loadNewer().catch(reportError)}
+        onScroll={({ nativeEvent }) => trackScroll(nativeEvent)}
+        keyboardShouldPersistTaps="handled"
+      />
+      {(hasNewer || isScrolledBack) && (
+        <IconButton
+          isCompact
+          variant="primary"
+          icon="arrowDown"
+          label={t('chat.conversation.showLatest')}
+          onPress={showLatest}
+          style={styles.latestButton}
+        />
+      )}
+      {menuMessage ? (
+        <MessageMenu message={menuMessage} onDismiss={() => setMenuKey(undefined)} />
+      ) : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  latestButton: { position: 'absolute', bottom: GAP, alignSelf: 'center' },
+});
