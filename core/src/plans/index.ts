@@ -1,2 +1,3 @@
 export * from './assertions';
 export * from './limits';
+export * from './subscription';
