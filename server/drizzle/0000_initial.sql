@@ -423,6 +423,17 @@ CREATE TABLE "media_files" (
 	CONSTRAINT "media_files_objectId_unique" UNIQUE("object_id")
 );
 --> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"store" text NOT NULL,
+	"token" text NOT NULL,
+	"plan" text NOT NULL,
+	"status" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"checked_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "feed_counters" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"position" bigint NOT NULL
@@ -544,6 +555,7 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_document_id_documents_id_fk" FOR
 ALTER TABLE "habit_logs" ADD CONSTRAINT "habit_logs_habit_id_habits_id_fk" FOREIGN KEY ("habit_id") REFERENCES "public"."habits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "habits" ADD CONSTRAINT "habits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_counters" ADD CONSTRAINT "feed_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -603,6 +615,7 @@ CREATE INDEX "habit_logs_habit_id_date_index" ON "habit_logs" USING btree ("habi
 CREATE INDEX "habits_user_id_index" ON "habits" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "leased_jobs_claimable_index" ON "leased_jobs" USING btree ("name",coalesce(leased_until, due_at));--> statement-breakpoint
 CREATE INDEX "media_files_uploader_id_index" ON "media_files" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "feed_entries_user_id_position_index" ON "feed_entries" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "card_charges_business_id_index" ON "card_charges" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "card_terminals_business_id_index" ON "card_terminals" USING btree ("business_id");--> statement-breakpoint

@@ -8,8 +8,8 @@ const COSTING_MODELS: Record<TravelMode, string> = {
   cycling: 'bicycle',
 };
 
-/** Distance limit exceeded, unconnected regions, no road nearby, and no path. */
-const NO_ROUTE_ERROR_CODES = [154, 170, 171, 442];
+/** Distance limit exceeded, unconnected regions, no road nearby, unreachable location, no path. */
+const NO_ROUTE_ERROR_CODES = [154, 170, 171, 441, 442];
 
 type RouteResponse = { trip: { summary: { time: number } } } | { error_code: number };
 
