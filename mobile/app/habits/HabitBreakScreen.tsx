@@ -1,12 +1,13 @@
 import { createInputError } from '@daycomb/core/errors';
 import { listHabits, skipHabitDays, type SkippedRange } from '@daycomb/core/habits';
-import { addDays } from '@daycomb/core/time';
-import { useForm } from 'react-hook-form';
+import { addDays, type LocalDate } from '@daycomb/core/time';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateOrTimeRow } from '@/components/forms/DateOrTimeRow';
 import { Field } from '@/components/forms/Field';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { MultiSelectRow } from '@/components/forms/MultiSelectRow';
+import { HolidayChoices } from '@/components/habits/HolidayChoices';
 import { HeaderCard } from '@/components/ui/HeaderCard';
 import { useClock } from '@/stores/clock';
 import { showNotice } from '@/stores/feedback';
@@ -33,6 +34,11 @@ export function HabitBreakScreen({ route: { params } }: ScreenProps<'HabitBreak'
       lastDate: addDays(today, 6),
     },
   });
+  const [firstDate, lastDate] = useWatch({ control: form.control, name: DATE_FIELD_NAMES });
+
+  function selectSingleDay(date: LocalDate) {
+    for (const name of DATE_FIELD_NAMES) form.setValue(name, date, { shouldDirty: true });
+  }
 
   function saveBreak({ habitIds, ...range }: BreakValues) {
     const chosenHabits = habits.filter(({ id }) => habitIds.includes(id));
@@ -66,6 +72,7 @@ export function HabitBreakScreen({ route: { params } }: ScreenProps<'HabitBreak'
           )}
         />
       ))}
+      <HolidayChoices firstDate={firstDate} lastDate={lastDate} onSelect={selectSingleDay} />
     </FormScreen>
   );
 }

@@ -11,9 +11,9 @@ type Props = {
 export function ChoiceButtons({ label, choices }: Props) {
   return (
     <Row role="radiogroup" aria-label={label} align="stretch" wraps>
-      {choices.map(({ isSelected, ...choice }) => (
+      {choices.map(({ isSelected, ...choice }, index) => (
         <Button
-          key={choice.label}
+          key={index}
           isCompact
           role="radio"
           aria-checked={isSelected}
