@@ -92,7 +92,7 @@ test('acceptance 6: adding a sixth habit on Free opens Plans', async ({ openPhon
   await expect(phone.getText(HABIT_LIMIT_MESSAGE)).toBeVisible();
 });
 
-test('a habit made offline is refused if another device took the last place', async ({
+test('a habit made offline is refused if another device reached the limit first', async ({
   openPhone,
 }) => {
   await createNumberedHabits(4);
