@@ -11,6 +11,9 @@ import { plansFeature } from './plans';
 import { sharingFeature } from './sharing';
 import { terminalFeature } from './terminal';
 import { todayFeature } from './today';
+import { transferFeature } from './transfer';
+import { captureFeature } from './capture';
+import { dayFeature } from './day';
 import { travelFeature } from './travel';
 
 export const features: AppFeature[] = [
@@ -27,4 +30,7 @@ export const features: AppFeature[] = [
   documentsFeature,
   terminalFeature,
   accountingFeature,
+  transferFeature,
+  captureFeature,
+  dayFeature,
 ];

@@ -13,6 +13,9 @@ import plans from './en/plans.json';
 import sharing from './en/sharing.json';
 import terminal from './en/terminal.json';
 import today from './en/today.json';
+import transfer from './en/transfer.json';
+import capture from './en/capture.json';
+import day from './en/day.json';
 import travel from './en/travel.json';
 
 const english = {
@@ -30,6 +33,9 @@ const english = {
     sharing,
     terminal,
     today,
+    transfer,
+    capture,
+    day,
     travel,
   },
 };

@@ -16,6 +16,8 @@ import { sharingFeature } from './sharing';
 import { syncFeature } from './sync';
 import { terminalFeature } from './terminal';
 import { todosFeature } from './todos';
+import { transferFeature } from './transfer';
+import { dayFeature } from './day';
 import { travelFeature } from './travel';
 
 export const features: ServerFeature[] = [
@@ -37,4 +39,6 @@ export const features: ServerFeature[] = [
   documentsFeature,
   terminalFeature,
   accountingFeature,
+  transferFeature,
+  dayFeature,
 ];

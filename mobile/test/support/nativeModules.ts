@@ -1,5 +1,7 @@
 // Replaces only what needs a phone. jest-expo already covers the native side of Expo's modules.
 import 'react-native-gesture-handler/jestSetup';
+import '../plans/nativeModules';
+import '../travel/nativeModules';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

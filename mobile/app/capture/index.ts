@@ -1,0 +1,3 @@
+import type { AppFeature } from '@/stores/feature';
+
+export const captureFeature: AppFeature = {};
