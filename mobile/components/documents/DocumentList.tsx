@@ -6,7 +6,7 @@ import {
 } from '@daycomb/core/documents';
 import type { RecordReader } from '@daycomb/core/records';
 import { searchItems } from '@daycomb/core/text';
-import { memo, useCallback, useDeferredValue, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DocumentFilter } from '@/stores/documents/filters';
 import { getClientName, sortNewestFirst, useBusinessToday } from '@/stores/documents/selectors';
@@ -31,13 +31,8 @@ function getSearchText(records: RecordReader, document: BusinessDocument): strin
   return [document.number, getClientName(records, document), ...descriptions].join(' ');
 }
 
-const MatchingDocuments = memo(function MatchingDocuments({
-  businessId,
-  kind,
-  query,
-  filter,
-  header,
-}: Props) {
+/** A business's quotes or invoices, newest first. */
+export function DocumentList({ businessId, kind, query, filter, header }: Props) {
   const { t } = useTranslation();
   const today = useBusinessToday(businessId);
   const documents = useRecords(
@@ -83,9 +78,4 @@ const MatchingDocuments = memo(function MatchingDocuments({
       }
     />
   );
-});
-
-/** A business's quotes or invoices, newest first. A keystroke is painted before its search runs. */
-export function DocumentList({ query, ...props }: Props) {
-  return <MatchingDocuments {...props} query={useDeferredValue(query)} />;
 }
