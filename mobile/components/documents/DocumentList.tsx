@@ -5,7 +5,7 @@ import {
   type DocumentKind,
 } from '@daycomb/core/documents';
 import type { RecordReader } from '@daycomb/core/records';
-import { searchItems } from '@daycomb/core/text';
+import { createSearch } from '@daycomb/core/text';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DocumentFilter } from '@/stores/documents/filters';
@@ -46,17 +46,22 @@ export function DocumentList({ businessId, kind, query, filter, header }: Props)
       [businessId, kind],
     ),
   );
-  const matches = useRecords((records) =>
-    searchItems(
-      documents.filter((document) => filter === 'all' || matchesStatus(document, filter, today)),
-      query,
-      (document) => getSearchText(records, document),
+  const search = useRecords(
+    useCallback(
+      (records) =>
+        createSearch(
+          documents.filter(
+            (document) => filter === 'all' || matchesStatus(document, filter, today),
+          ),
+          (document) => getSearchText(records, document),
+        ),
+      [documents, filter, today],
     ),
   );
 
   return (
     <List
-      items={matches}
+      items={search(query)}
       getKey={({ id }) => id}
       renderItem={(document) => <DocumentRow document={document} />}
       header={

@@ -24,8 +24,8 @@ type Props = {
   document: BusinessDocument;
   /** For a list in which every document has the same client. */
   hidesClient?: boolean;
-  /** Replaces the date. */
-  detail?: string;
+  /** Replaces the date, or with `false` leaves it out. */
+  detail?: string | false;
 };
 
 /** Shows what is still to pay of an unpaid invoice, and the total of any other document. */
@@ -38,6 +38,7 @@ export function DocumentRow({ document, hidesClient, detail }: Props) {
   const title = getDocumentTitle(document);
   const status = getDocumentStatus(document, today);
   const overdueDayCount = countDaysOverdue(document, today);
+  const amount = formatMoney(getBalance(document) || document.total, document.currency);
   const date = document.issueDate ?? toDeviceDate(document.createdAt);
 
   return (
@@ -48,7 +49,7 @@ export function DocumentRow({ document, hidesClient, detail }: Props) {
       trailing={
         <Column gap={2} style={styles.amount}>
           <Text size="label" align="right">
-            {formatMoney(getBalance(document) || document.total, document.currency)}
+            {status === 'partially_paid' ? t('documents.owed.remaining', { amount }) : amount}
           </Text>
           <Text
             size="caption"

@@ -14,24 +14,28 @@ type Props = { invoice: BusinessDocument };
 export function UnpaidInvoiceRow({ invoice }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const businessToday = useBusinessToday(invoice.businessId);
+  const isLate = isOverdue(invoice, useBusinessToday(invoice.businessId));
   const deviceToday = useClock((clock) => clock.today);
-  const { mail } = invoice;
+  const { mail, dueDate } = invoice;
   const reminderDate =
     mail?.isReminder && mail.status !== 'failed' ? toDeviceDate(mail.requestedAt) : undefined;
+
+  function getDetail(): string | false {
+    if (reminderDate)
+      return t('documents.owed.reminded', { date: formatDate(reminderDate, 'short') });
+    return (
+      !isLate &&
+      dueDate !== null &&
+      t('documents.dates.dueDate', { date: formatDate(dueDate, 'short') })
+    );
+  }
 
   return (
     <Row align="stretch">
       <Column fills>
-        <DocumentRow
-          document={invoice}
-          detail={
-            reminderDate &&
-            t('documents.owed.reminded', { date: formatDate(reminderDate, 'short') })
-          }
-        />
+        <DocumentRow document={invoice} detail={getDetail()} />
       </Column>
-      {isOverdue(invoice, businessToday) && reminderDate !== deviceToday && (
+      {isLate && reminderDate !== deviceToday && (
         <Button
           isCompact
           variant="primary"

@@ -43,10 +43,14 @@ export const renderClientPage = Handlebars.compile<ClientPage>(`
   </tfoot>
 </table>
 {{#each sections}}<p>{{label}}<br><span class="secondary multiline">{{value}}</span></p>{{/each}}
-<form method="post">
-  {{#if canAnswer}}
+<p><a class="button plain" href="{{link}}/pdf">Download PDF</a></p>
+{{#if canAnswer}}
+  <form method="post">
     <button name="status" value="accepted">Accept quote</button>
-    <button name="status" value="declined" class="plain">Decline</button>
-  {{/if}}
-  <a class="button plain" href="{{link}}/pdf">Download PDF</a>
-</form>`);
+    <details>
+      <summary class="button plain">Decline</summary>
+      <p class="secondary">{{seller.name}} will be told, and this quote can then no longer be accepted.</p>
+      <button name="status" value="declined">Yes, decline it</button>
+    </details>
+  </form>
+{{/if}}`);

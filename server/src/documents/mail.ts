@@ -63,6 +63,11 @@ async function deliverMail(context: ServerContext, details: DocumentDetails, pay
   });
 }
 
+/** An SMTP reply code of 5xx means that sending the same mail again cannot succeed. */
+function isPermanentFailure(error: unknown): boolean {
+  return error instanceof Error && 'responseCode' in error && Number(error.responseCode) >= 500;
+}
+
 /** A null `status` forgets a mail that was not sent. A newer mail's state is left as it is. */
 function storeMailStatus(
   context: ServerContext,
@@ -91,8 +96,9 @@ export const mailDocumentTask: Task<MailPayload> = {
     try {
       await deliverMail(context, details, payload);
     } catch (error) {
-      if (job.attempts >= job.max_attempts) await storeMailStatus(context, payload, 'failed');
-      throw error;
+      if (job.attempts < job.max_attempts && !isPermanentFailure(error)) throw error;
+      context.logger.warn({ err: error, documentId: document.id }, 'document mail was not sent');
+      return storeMailStatus(context, payload, 'failed');
     }
     await storeMailStatus(context, payload, 'sent');
   },

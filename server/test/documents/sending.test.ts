@@ -75,7 +75,7 @@ describe('mail', () => {
   });
 
   test('is marked as failed after its last attempt', async () => {
-    spyOnMailer().mockRejectedValue(new Error('550 no such user'));
+    spyOnMailer().mockRejectedValue(new Error('connection refused'));
     const draft = await business.createDraft();
     await business.postAction(draft, 'send', { to: business.clientEmail });
     await expect
@@ -86,6 +86,17 @@ describe('mail', () => {
         return (await business.getDocument(draft)).mail.status;
       }, WAIT_OPTIONS)
       .toBe('failed');
+  });
+
+  test('is marked as failed at once when the address is rejected', async () => {
+    spyOnMailer().mockRejectedValue(
+      Object.assign(new Error('no such user'), { responseCode: 550 }),
+    );
+    const draft = await business.createDraft();
+    await business.postAction(draft, 'send', { to: business.clientEmail });
+    await expect
+      .poll(() => business.getDocument(draft), WAIT_OPTIONS)
+      .toMatchObject({ mail: { status: 'failed' } });
   });
 
   test('a reminder names the balance', async () => {
