@@ -16,7 +16,7 @@ export function WeekdaysRow({ label, value, onChange, error }: FieldProps<number
 
   return (
     <Column>
-      <Row role="group" aria-label={label} wraps>
+      <Row role="group" aria-label={label} gap={0} style={styles.weekdays}>
         {weekdays.map((weekday) => (
           <Touchable
             key={weekday}
@@ -38,5 +38,7 @@ export function WeekdaysRow({ label, value, onChange, error }: FieldProps<number
 }
 
 const styles = StyleSheet.create({
-  weekday: { flexGrow: 1, alignItems: 'center', gap: 3, paddingVertical: 8 },
+  // The gaps shrink to nothing at 320 points, where seven 44-point targets only just fit.
+  weekdays: { justifyContent: 'space-between' },
+  weekday: { width: '13.2%', alignItems: 'center', gap: 3, paddingVertical: 8 },
 });
