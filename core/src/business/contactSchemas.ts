@@ -4,7 +4,7 @@ import { createInputError } from '../errors';
 import { createOptionalTextSchema, emailSchema } from '../validation';
 import type { AddressFields } from './clients/client';
 
-const PHONE_PATTERN = /^\+?[\d\s()./-]*\d[\d\s()./-]*((x|ext\.?)\s?\d+)?$/i;
+const PHONE_PATTERN = /^(?=\D*\d)\(?\+?[\d\s()./-]+((x|ext\.?)\s?\d+)?$/i;
 // A number copied from a contacts app is often wrapped in these invisible direction marks.
 const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
@@ -18,7 +18,7 @@ export const contactFieldSchemas = {
   phone: createOptionalTextSchema(40)
     .custom((text: string | null, helpers) => {
       const phone = text?.replace(DIRECTION_MARKS, '').replace(/[\u2010-\u2015]/g, '-') ?? null;
-      return phone === null || PHONE_PATTERN.test(phone.replace(/^\(/, ''))
+      return phone === null || PHONE_PATTERN.test(phone)
         ? phone
         : helpers.message({ custom: '{#label} must be a number such as 020 7946 0123' });
     })

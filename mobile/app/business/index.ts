@@ -2,6 +2,8 @@ import { listJobEntries } from '@daycomb/core/business';
 import { t } from 'i18next';
 import { AccountDeletionCards } from '@/components/business/AccountDeletionCards';
 import { RunningTimerCard } from '@/components/business/time/RunningTimerCard';
+import { combineUnsubscribes } from '@/services/emitter';
+import { monitorJobMedia } from '@/stores/business/mediaCache';
 import { loadBusinessSelection } from '@/stores/business/membership';
 import { monitorBusinessNotices, waitForBusinessNotices } from '@/stores/business/notices';
 import { useInvitationCount } from '@/stores/business/team';
@@ -73,7 +75,7 @@ export const businessFeature: AppFeature = {
 
   onSessionStart(session) {
     loadBusinessSelection(session).catch(reportError);
-    return monitorBusinessNotices(session);
+    return combineUnsubscribes([monitorBusinessNotices(session), monitorJobMedia(session)]);
   },
   onBackgroundRun: waitForBusinessNotices,
 };

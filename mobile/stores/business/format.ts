@@ -26,7 +26,7 @@ export function formatAssignees(records: RecordReader, { businessId, assigneeIds
   return names.join(', ') || t('business.jobs.unassigned');
 }
 
-export function formatJobPeriod(job: Job): string {
+export function formatJobPeriod(job: Pick<Job, 'scheduledAt' | 'durationMinutes'>): string {
   const range = getJobRange(job);
   return range
     ? formatEntryPeriod({ ...range, allDay: false })

@@ -13,7 +13,7 @@ function openNewBusinessEditor(): void {
   openScreen('BusinessEditor');
 }
 
-export function showBusinessMenu({ business, role }: Membership): Promise<void> {
+export function showBusinessMenu({ business, role, isAdmin }: Membership): Promise<void> {
   const businessId = business.id;
   const switchItems = listMemberships(getRecords())
     .map((membership) => membership.business)
@@ -34,6 +34,11 @@ export function showBusinessMenu({ business, role }: Membership): Promise<void> 
       icon: 'edit',
       label: t('business.settings.title'),
       onPress: () => openScreen('BusinessEditor', { id: businessId }),
+    },
+    isAdmin && {
+      icon: 'link',
+      label: t('business.home.integrations'),
+      onPress: () => openScreen('Integrations', { businessId }),
     },
     ...switchItems,
     { icon: 'plus', label: t('business.home.setUpAnother'), onPress: openNewBusinessEditor },

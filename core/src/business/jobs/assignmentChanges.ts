@@ -16,8 +16,12 @@ const openJobsByAssignee: RecordIndex<Job> = {
   getKeys: ({ status, assigneeIds }) => (isOpenStatus(status) ? assigneeIds : []),
 };
 
+export function listOpenAssignedJobs(records: RecordReader, userId: string): Job[] {
+  return records.listByIndex(openJobsByAssignee, userId);
+}
+
 export function getAssignmentSnapshot(records: RecordReader, userId: string): AssignmentSnapshot {
-  const jobs = records.listByIndex(openJobsByAssignee, userId);
+  const jobs = listOpenAssignedJobs(records, userId);
   return Object.fromEntries(jobs.map(({ id, scheduledAt }) => [id, scheduledAt]));
 }
 
@@ -28,7 +32,7 @@ export function listAssignmentChanges(
   snapshot: AssignmentSnapshot,
 ): AssignmentChange[] {
   const changes: AssignmentChange[] = [];
-  for (const job of records.listByIndex(openJobsByAssignee, userId)) {
+  for (const job of listOpenAssignedJobs(records, userId)) {
     if (!(job.id in snapshot)) changes.push({ type: 'assigned', job });
     else if (snapshot[job.id] !== job.scheduledAt) changes.push({ type: 'moved', job });
   }

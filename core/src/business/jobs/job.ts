@@ -27,7 +27,7 @@ export interface Job extends JobFields {
   status: JobStatus;
   /** When the job was completed or cancelled; null while it is open. */
   closedAt: Instant | null;
-  /** The user who last moved, assigned or cancelled the job, and who is not notified of it. */
+  /** The user who last moved, assigned, closed or reopened the job. They are not notified of it. */
   scheduledById: string;
   createdAt: Instant;
 }

@@ -132,20 +132,22 @@ export function canWorkerSetStatus(currentStatus: JobStatus, status: JobStatus):
 
 function getStatusChanges(
   job: Job,
-  status: JobStatus,
-  changedAt: Instant,
-  { records, userId }: CommandContext,
+  { status = job.status, statusChangedAt }: Pick<JobPatch, 'status' | 'statusChangedAt'>,
+  { records, userId, now }: CommandContext,
 ): Change[] {
   if (status === job.status) return [];
-  if (isOpenStatus(status)) return [updateRecord(jobKind, job.id, { status, closedAt: null })];
-  const scheduledById = status === 'cancelled' ? userId : undefined;
+  if (isOpenStatus(status))
+    return [updateRecord(jobKind, job.id, { status, closedAt: null, scheduledById: userId })];
+
+  const closedAt = statusChangedAt ?? now;
   return [
-    updateRecord(jobKind, job.id, { status, closedAt: changedAt, scheduledById }),
-    // A timer that started after the tap is later work, and keeps running.
+    updateRecord(jobKind, job.id, { status, closedAt, scheduledById: userId }),
+    // A timer that was started after an offline tap is later work, and keeps running.
     ...stopRunningEntries(
       records,
-      changedAt,
-      ({ jobId, startedAt }) => jobId === job.id && startedAt <= changedAt,
+      closedAt,
+      ({ jobId, startedAt }) =>
+        jobId === job.id && (!statusChangedAt || startedAt <= statusChangedAt),
     ),
   ];
 }
@@ -183,14 +185,13 @@ export const updateJob = defineCommand<JobPatch>({
     statusChangedAt: instantSchema,
   }),
   getChanges({ id, status, statusChangedAt, ...fields }, context) {
-    const { records, now } = context;
-    const job = requireRecord(records, jobKind, id);
+    const job = requireRecord(context.records, jobKind, id);
     const isWorkerEdit =
       Object.keys(fields).length === 0 && canWorkerSetStatus(job.status, status ?? job.status);
     requireWriteAccess(context, job.businessId, isWorkerEdit ? 'worker' : 'admin');
     return [
       ...getFieldChanges(job, fields, context),
-      ...getStatusChanges(job, status ?? job.status, statusChangedAt ?? now, context),
+      ...getStatusChanges(job, { status, statusChangedAt }, context),
     ];
   },
 });

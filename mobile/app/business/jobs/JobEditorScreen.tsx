@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { JobAlertRows } from '@/components/business/jobs/JobAlertRows';
 import { JobClientRows } from '@/components/business/jobs/JobClientRows';
+import { JobDayCard } from '@/components/business/jobs/JobDayCard';
 import { JobScheduleRows } from '@/components/business/jobs/JobScheduleRows';
 import { Field } from '@/components/forms/Field';
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -56,6 +57,7 @@ export function JobEditorScreen({ route }: ScreenProps<'JobEditor'>) {
       title={t(id ? 'business.jobs.editTitle' : 'business.home.add.jobs')}
       onSave={saveJob}
     >
+      <JobDayCard form={form} jobId={id} />
       <Field
         form={form}
         name="title"

@@ -2,19 +2,21 @@ import {
   countWorkedMinutes,
   createTimeEntry,
   deleteTimeEntry,
+  JOB_COLOR,
   jobKind,
   timeEntryKind,
   updateTimeEntry,
   type TimeEntry,
 } from '@daycomb/core/business';
 import { getChangedFields } from '@daycomb/core/records';
-import { addMinutes } from '@daycomb/core/time';
+import { addMinutes, toLocalDate } from '@daycomb/core/time';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { InstantRow } from '@/components/business/InstantRow';
 import { MemberSelectRow } from '@/components/business/team/MemberSelectRow';
+import { DayStrip } from '@/components/calendar/DayStrip';
 import { Text } from '@/components/common/Text';
 import { Field } from '@/components/forms/Field';
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -25,7 +27,7 @@ import { confirmDeletion } from '@/stores/business/confirmDeletion';
 import { formatMemberName } from '@/stores/business/format';
 import { useMembership } from '@/stores/business/membership';
 import { stopJobTimer } from '@/stores/business/timer';
-import { useClock } from '@/stores/clock';
+import { useClock, useLocale } from '@/stores/clock';
 import { useFormatter } from '@/stores/format';
 import { goBack, type ScreenProps } from '@/stores/navigation';
 import { runCommand, useRecord, useRecords } from '@/stores/records';
@@ -48,6 +50,7 @@ export function TimeEntryEditorScreen({ route }: ScreenProps<'TimeEntryEditor'>)
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const now = useClock((clock) => clock.now);
+  const { zone } = useLocale();
   const entry = useRecord(timeEntryKind, id);
   const job = useRecord(jobKind, jobId);
   const membership = useMembership((entry ?? job)?.businessId);
@@ -96,7 +99,8 @@ export function TimeEntryEditorScreen({ route }: ScreenProps<'TimeEntryEditor'>)
     return entry.endedAt === null ? [stopAction, deleteAction] : [deleteAction];
   }
 
-  const minuteCount = Math.max(0, countWorkedMinutes({ start, end: end ?? now }));
+  const range = { start, end: end ?? now };
+  const minuteCount = Math.max(0, countWorkedMinutes(range));
   return (
     <FormScreen
       form={form}
@@ -106,6 +110,10 @@ export function TimeEntryEditorScreen({ route }: ScreenProps<'TimeEntryEditor'>)
     >
       <HeaderCard grows title={job?.title ?? t('business.jobs.hidden')} subtitle={personName}>
         <Text size="display">{formatDuration(minuteCount)}</Text>
+        <DayStrip
+          date={toLocalDate(start, zone)}
+          ranges={minuteCount > 0 ? [{ ...range, color: JOB_COLOR }] : []}
+        />
       </HeaderCard>
       {!id && membership.isAdmin && (
         <Field
