@@ -16,7 +16,7 @@ test('on Free, the Business tab explains business mode and leads to Plans', asyn
   await phone.tapTab('Business');
   await expect(phone.getText('Business mode comes with Pro and Max.')).toBeVisible();
   await phone.tapButton('See plans');
-  await expect(phone.getButton(/^Restore/)).toBeVisible();
+  await expect(phone.page.getByRole('heading', { name: 'Plans' })).toBeVisible();
 });
 
 test('an owner sets up a business and books a job for a new client', async ({

@@ -95,5 +95,5 @@ test('after a downgrade the timer still stops, and adding a job opens Plans', as
   await phone.tapTab('Business');
   await expect(phone.getText('Read-only')).toBeVisible();
   await phone.tapButton('New job');
-  await expect(phone.getButton(/^Restore/)).toBeVisible();
+  await expect(phone.page.getByRole('heading', { name: 'Plans' })).toBeVisible();
 });

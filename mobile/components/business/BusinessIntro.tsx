@@ -1,9 +1,9 @@
-import { getActivePlan, PLAN_LIMITS } from '@daycomb/core/plans';
+import { PLAN_LIMITS } from '@daycomb/core/plans';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { INSET } from '@/constants/theme';
-import { useClock } from '@/stores/clock';
 import { openLink, openScreen } from '@/stores/navigation';
+import { useActivePlan } from '@/stores/plans/plan';
 import { useUser } from '@/stores/records';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -20,7 +20,7 @@ const FEATURE_ICONS = ['briefcase', 'clock', 'document', 'people'] as const;
 export function BusinessIntro() {
   const { t } = useTranslation();
   const user = useUser();
-  const hasBusinessMode = useClock(({ now }) => PLAN_LIMITS[getActivePlan(user, now)].businessMode);
+  const hasBusinessMode = PLAN_LIMITS[useActivePlan()].businessMode;
 
   const footer = hasBusinessMode ? (
     <Button

@@ -8,12 +8,11 @@ import {
   type JobStatus,
 } from '@daycomb/core/business';
 import { t } from 'i18next';
-import { askChoice, askConfirmation } from '../dialog';
+import { askChoice, askConfirmation, confirmDeletion } from '../dialog';
 import { playConfirmHaptic } from '../feedback';
 import { goBack } from '../navigation';
 import { getRecords, runCommand } from '../records';
 import { getNow } from '../runtime';
-import { confirmDeletion } from './confirmDeletion';
 
 export function setJobStatus({ id }: Job, status: JobStatus): void {
   runCommand(updateJob, { id, status, statusChangedAt: getNow() });

@@ -6,6 +6,7 @@ import { JobRow } from '@/components/business/jobs/JobRow';
 import { SectionHeading } from '@/components/business/SectionHeading';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
+import { ClientDocuments } from '@/components/documents/ClientDocuments';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
@@ -52,6 +53,7 @@ export function ClientScreen({ route }: ScreenProps<'Client'>) {
   const header = (
     <>
       <ClientOverviewCard client={client} />
+      {membership.isAdmin && <ClientDocuments clientId={id} />}
       <SectionHeading title={t('business.home.sections.jobs')} />
     </>
   );

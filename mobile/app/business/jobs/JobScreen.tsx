@@ -11,6 +11,7 @@ import { JobTimer } from '@/components/business/time/JobTimer';
 import { TimeLogCard } from '@/components/business/time/TimeLogCard';
 import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
+import { JobBillingCard } from '@/components/documents/JobBillingCard';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { Screen } from '@/components/ui/Screen';
 import { useMembership } from '@/stores/business/membership';
@@ -46,6 +47,7 @@ export function JobScreen({ route }: ScreenProps<'Job'>) {
       <JobNotesCard job={job} isAdmin={isAdmin} />
       <SignatureCard job={job} />
       <TimeLogCard job={job} />
+      <JobBillingCard jobId={job.id} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { Client } from '@daycomb/core/business';
-import { searchItems } from '@daycomb/core/text';
+import { createSearch } from '@daycomb/core/text';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/common/Chip';
@@ -23,11 +23,12 @@ function getSearchText({ name, address, email, phone }: Client): string {
 export function ClientList({ membership: { business, isAdmin }, query, filter, header }: Props) {
   const { t } = useTranslation();
   const allClients = useClients(business.id);
-  const clients = useMemo(
-    () =>
-      allClients.filter(({ archived }) => filter === 'all' || archived === (filter === 'archived')),
-    [allClients, filter],
-  );
+  const searchClients = useMemo(() => {
+    const clients = allClients.filter(
+      ({ archived }) => filter === 'all' || archived === (filter === 'archived'),
+    );
+    return createSearch(clients, getSearchText);
+  }, [allClients, filter]);
 
   function renderClient({ id, name, address, phone, email, archived }: Client) {
     return (
@@ -52,7 +53,7 @@ export function ClientList({ membership: { business, isAdmin }, query, filter, h
 
   return (
     <List
-      items={searchItems(clients, query, getSearchText)}
+      items={searchClients(query)}
       getKey={({ id }) => id}
       renderItem={renderClient}
       header={header}

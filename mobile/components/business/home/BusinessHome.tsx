@@ -21,7 +21,8 @@ interface ListState {
 
 /** A search covers every status, unless the user has chosen a filter. */
 function getFilter({ sectionName, query, chosenFilter }: ListState): string {
-  return chosenFilter ?? (query ? 'all' : SECTIONS[sectionName].filters[0]);
+  const [defaultFilter = 'all'] = SECTIONS[sectionName].filters;
+  return chosenFilter ?? (query ? 'all' : defaultFilter);
 }
 
 type Props = { membership: Membership };

@@ -12,7 +12,7 @@ export interface SectionListProps<Filter extends string = string> {
 /** One segment of Business home. */
 export interface Section<Filter extends string = string> {
   /** The first is the default, and one of them is 'all'. */
-  filters: readonly [Filter, ...Filter[]];
+  filters: readonly Filter[];
   formatFilter(filter: Filter): string;
   renderList(props: SectionListProps<Filter>): ReactNode;
   openNewItem(businessId: string): unknown;

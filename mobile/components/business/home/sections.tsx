@@ -1,5 +1,8 @@
 import { JOB_FILTERS, type JobFilter } from '@daycomb/core/business';
 import { t } from 'i18next';
+import { DocumentList } from '@/components/documents/DocumentList';
+import { openNewDocument } from '@/stores/documents/actions';
+import { DOCUMENT_FILTERS, formatDocumentFilter } from '@/stores/documents/filters';
 import { openScreen } from '@/stores/navigation';
 import { createId } from '@/stores/runtime';
 import { CLIENT_FILTERS, ClientList } from '../clients/ClientList';
@@ -9,6 +12,17 @@ import type { Section } from './section';
 
 function defineSection<Filter extends string>(section: Section<Filter>): Section {
   return section;
+}
+
+function defineDocumentSection(kind: 'quote' | 'invoice'): Section {
+  return defineSection({
+    filters: DOCUMENT_FILTERS[kind],
+    formatFilter: formatDocumentFilter,
+    renderList: ({ membership, ...props }) => (
+      <DocumentList businessId={membership.business.id} kind={kind} {...props} />
+    ),
+    openNewItem: (businessId) => openNewDocument({ businessId, kind }),
+  });
 }
 
 function formatJobFilter(filter: JobFilter): string {
@@ -23,6 +37,8 @@ export const SECTIONS = {
     renderList: (props) => <JobList {...props} />,
     openNewItem: (businessId) => openScreen('JobEditor', { businessId }),
   }),
+  quote: defineDocumentSection('quote'),
+  invoice: defineDocumentSection('invoice'),
   clients: defineSection({
     filters: CLIENT_FILTERS,
     formatFilter: (filter) => t(`business.clients.filters.${filter}`),
@@ -40,5 +56,5 @@ export const SECTIONS = {
 export type SectionName = keyof typeof SECTIONS;
 
 export function listSectionNames(isAdmin: boolean): SectionName[] {
-  return isAdmin ? ['jobs', 'clients', 'team'] : ['jobs', 'clients', 'team'];
+  return isAdmin ? ['jobs', 'quote', 'invoice', 'clients', 'team'] : ['jobs', 'clients', 'team'];
 }

@@ -3,11 +3,13 @@ import {
   listJobGroups,
   type Job,
   type JobFilter,
+  type JobGroup,
   type JobGroupName,
 } from '@daycomb/core/business';
 import { getDateRange } from '@daycomb/core/calendar';
-import { searchItems } from '@daycomb/core/text';
-import { useCallback } from 'react';
+import type { RecordReader } from '@daycomb/core/records';
+import { createSearch } from '@daycomb/core/text';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
@@ -25,6 +27,18 @@ function isGroupName(item: JobListItem): item is JobGroupName {
   return typeof item === 'string';
 }
 
+function listGroupItems({ name, jobs }: JobGroup): readonly JobListItem[] {
+  return name && jobs.length > 0 ? [name, ...jobs] : jobs;
+}
+
+function createJobSearch(records: RecordReader, groups: JobGroup[]) {
+  const clientNames = new Map(records.list(clientKind).map(({ id, name }) => [id, name]));
+  return createSearch(
+    groups.flatMap(({ jobs }) => jobs),
+    ({ title, address, clientId }) => joinDetails(title, clientNames.get(clientId), address),
+  );
+}
+
 export function JobList({ membership, query, filter, header }: SectionListProps<JobFilter>) {
   const { t } = useTranslation();
   const { business, isAdmin } = membership;
@@ -36,24 +50,19 @@ export function JobList({ membership, query, filter, header }: SectionListProps<
       [business.id, filter, today, zone],
     ),
   );
-  const items = useRecords(
-    useCallback(
-      (records) =>
-        groups.flatMap(({ name, jobs }): readonly JobListItem[] => {
-          const matches = searchItems(jobs, query, ({ title, address, clientId }) =>
-            joinDetails(title, records.get(clientKind, clientId)?.name, address),
-          );
-          return name && matches.length > 0 ? [name, ...matches] : matches;
-        }),
-      [groups, query],
-    ),
+  const searchJobs = useRecords(
+    useCallback((records) => createJobSearch(records, groups), [groups]),
+  );
+  const items = useMemo(
+    () => (query ? searchJobs(query) : groups.flatMap(listGroupItems)),
+    [groups, query, searchJobs],
   );
 
   const emptyMessage = t(
     isAdmin ? 'business.jobs.emptyMessage' : 'business.jobs.emptyWorkerMessage',
   );
   return (
-    <List
+    <List<JobListItem>
       items={items}
       getKey={(item) => (isGroupName(item) ? item : item.id)}
       getItemType={(item) => typeof item}
