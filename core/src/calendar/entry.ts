@@ -24,6 +24,8 @@ export interface CalendarEntry extends TimeRange, TravelFields {
   reminders: number[];
   /** The in-app path that opens the entry, or null if it has no screen. */
   link: string | null;
+  /** Set if the user has handed the entry over to another user, and is not going themselves. */
+  assigneeId?: string;
 }
 
 /** The instants from the start of `firstDate` to the end of `lastDate` in `zone`. */

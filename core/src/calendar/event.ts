@@ -31,7 +31,19 @@ export interface OccurrenceFields extends EventTiming, TravelFields {
   notes: string | null;
 }
 
+export const PERSONAL_FIELD_NAMES = [
+  'categoryId',
+  'reminders',
+  'travelAlert',
+  'travelMode',
+] as const;
+
+/** The fields that each user sets for themselves. An event holds those of its owner. */
+export type PersonalFields = Pick<OccurrenceFields, (typeof PERSONAL_FIELD_NAMES)[number]>;
+
 export interface EventFields extends OccurrenceFields {
+  /** The shared calendar that the event is in, if any. */
+  calendarId: string | null;
   /** An RRULE value whose UNTIL, if any, is wall time. */
   rrule: string | null;
 }

@@ -5,7 +5,6 @@ import {
   defineCommand,
   deleteRecord,
   getChangedFields,
-  requireRecord,
   updateRecord,
   type Change,
   type CommandContext,
@@ -15,6 +14,7 @@ import type { Instant, LocalDateTime } from '../time';
 import { idInputSchema, idSchema } from '../validation';
 import { findCategoryOrDefault } from './category';
 import { eventKind, type CalendarEvent, type EventFields } from './event';
+import { assertCanAddToCalendar, requireEditableEvent } from './eventPermissions';
 import {
   EVENT_DEFAULTS,
   eventFieldSchemas,
@@ -83,6 +83,7 @@ export const createEvent = defineCommand<CreateEventInput>({
     (schema) => schema.required(),
   ),
   getChanges({ id, title, start, end, categoryId, ...input }, context) {
+    assertCanAddToCalendar(context, input.calendarId);
     const fields = { ...EVENT_DEFAULTS, ...resolveFields(input, context), title, start, end };
     const draft: EventDraft = {
       ...fields,
@@ -105,7 +106,7 @@ export const updateEvent = defineCommand<Partial<EventFields> & { id: string }>(
   path: '/events/:id',
   schema: Joi.object({ id: idSchema.required(), ...eventFieldSchemas }),
   getChanges({ id, ...input }, context) {
-    const event = requireRecord(context.records, eventKind, id);
+    const event = requireEditableEvent(context, id, input);
     return [replaceEvent(event, editEvent(event, resolveFields(input, context)), context.now)];
   },
 });
@@ -114,7 +115,7 @@ export const deleteEvent = defineCommand({
   method: 'DELETE',
   path: '/events/:id',
   schema: idInputSchema,
-  getChanges: ({ id }) => [deleteRecord(eventKind, id)],
+  getChanges: ({ id }, context) => [deleteRecord(eventKind, requireEditableEvent(context, id).id)],
 });
 
 export interface UpdateOccurrenceInput extends OccurrenceTarget, Partial<EventFields> {
@@ -133,11 +134,12 @@ export const updateOccurrence = defineCommand<UpdateOccurrenceInput>({
     ...occurrenceTargetSchemas,
     ...eventFieldSchemas,
     rrule: eventFieldSchemas.rrule.when('scope', { is: 'this', then: Joi.forbidden() }),
+    calendarId: eventFieldSchemas.calendarId.when('scope', { is: 'this', then: Joi.forbidden() }),
     newId: idSchema.when('scope', { is: 'following', then: Joi.required() }),
   }),
   getChanges({ id, occurrence: originalStart, scope, newId, ...input }, context) {
-    const { records, now } = context;
-    const event = requireRecord(records, eventKind, id);
+    const { now } = context;
+    const event = requireEditableEvent(context, id, input);
     const occurrence = findOccurrence(event, originalStart);
     if (!occurrence) throw createNotFoundError('This date is no longer part of the series.');
     const fields = resolveFields(input, context);
@@ -160,8 +162,9 @@ export const deleteOccurrence = defineCommand<OccurrenceTarget>({
   method: 'DELETE',
   path: '/events/:id/occurrences/:occurrence/:scope',
   schema: Joi.object(occurrenceTargetSchemas),
-  getChanges({ id, occurrence, scope }, { records, now }) {
-    const event = requireRecord(records, eventKind, id);
+  getChanges({ id, occurrence, scope }, context) {
+    const { now } = context;
+    const event = requireEditableEvent(context, id);
     if (scope === 'all') return [deleteRecord(eventKind, id)];
     if (scope === 'following')
       return [replaceEvent(event, getSeriesBefore(event, occurrence), now)];

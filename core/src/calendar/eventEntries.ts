@@ -1,3 +1,4 @@
+import { userKind } from '../accounts';
 import type { RecordReader } from '../records';
 import { addDays, type LocalDate, type LocalDateTime } from '../time';
 import { CATEGORY_COLORS, findCategoryOrDefault } from './category';
@@ -14,8 +15,11 @@ import {
   listMonthKeys,
   LONG_RUNNING_KEY,
   type CalendarEvent,
+  type OccurrenceFields,
 } from './event';
+import { findHandover } from './handover';
 import { listOccurrences, type Occurrence } from './occurrences';
+import { personalizeOccurrence } from './preferences';
 
 /** No zone is more than a day from UTC, and a clock change can add an hour to that. */
 const ZONE_MARGIN_DAYS = 2;
@@ -30,15 +34,14 @@ export function getOccurrenceLink(event: CalendarEvent, { originalStart }: Occur
   return getEventLink(event.id, isSeries(event) ? originalStart : undefined);
 }
 
-export function createEventEntry(
+export function createOccurrenceEntry(
   records: RecordReader,
-  event: CalendarEvent,
-  occurrence: Occurrence,
+  occurrence: OccurrenceFields,
+  link: string,
   zone: string,
 ): CalendarEntry {
   const { start, end, allDay } = occurrence;
   const category = findCategoryOrDefault(records, occurrence.categoryId);
-  const link = getOccurrenceLink(event, occurrence);
   return {
     key: link,
     title: occurrence.title,
@@ -56,6 +59,25 @@ export function createEventEntry(
   };
 }
 
+/** A device holds the `User` record of its own user only. */
+function isDeviceUser(records: RecordReader, userId: string | null | undefined): boolean {
+  return Boolean(userId && records.get(userKind, userId));
+}
+
+/** The entry as the device's user sees it. One that they have handed over raises no alerts. */
+export function createEventEntry(
+  records: RecordReader,
+  event: CalendarEvent,
+  occurrence: Occurrence,
+  zone: string,
+): CalendarEntry {
+  const fields = personalizeOccurrence(records, event, occurrence);
+  const entry = createOccurrenceEntry(records, fields, getOccurrenceLink(event, occurrence), zone);
+  const handover = findHandover(records, event, occurrence);
+  if (!handover?.assigneeId || !isDeviceUser(records, handover.senderId)) return entry;
+  return { ...entry, reminders: [], travelAlert: false, assigneeId: handover.assigneeId };
+}
+
 function listEventsBetween(records: RecordReader, firstDate: LocalDate, lastDate: LocalDate) {
   const candidates = new Set([
     ...records.listByIndex(eventsByMonth, LONG_RUNNING_KEY),
@@ -66,7 +88,10 @@ function listEventsBetween(records: RecordReader, firstDate: LocalDate, lastDate
   );
 }
 
-/** Every occurrence of an event in `range`, sorted, as seen by a viewer in `zone`. */
+/**
+ * Every occurrence of an event in `range`, sorted, as seen by a viewer in `zone`. One that the user
+ * has taken over is left to `listHandoverEntries`.
+ */
 export function listEventEntries(
   records: RecordReader,
   range: TimeRange,
@@ -76,9 +101,12 @@ export function listEventEntries(
   const lastDate = addDays(range.end.slice(0, 10), ZONE_MARGIN_DAYS);
   return listEventsBetween(records, firstDate, lastDate)
     .flatMap((event) =>
-      listOccurrences(event, firstDate, lastDate).map((occurrence) =>
-        createEventEntry(records, event, occurrence, zone),
-      ),
+      listOccurrences(event, firstDate, lastDate)
+        .filter(
+          (occurrence) =>
+            !isDeviceUser(records, findHandover(records, event, occurrence)?.assigneeId),
+        )
+        .map((occurrence) => createEventEntry(records, event, occurrence, zone)),
     )
     .filter((entry) => isInRange(entry, range))
     .sort(compareEntries);

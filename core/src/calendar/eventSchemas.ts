@@ -33,6 +33,7 @@ export const EVENT_DEFAULTS = {
   reminders: [],
   notes: null,
   rrule: null,
+  calendarId: null,
 } satisfies Partial<EventFields>;
 
 const dateOrInstantSchema = Joi.alternatives().conditional(Joi.string().length(DATE_LENGTH), {
@@ -68,6 +69,7 @@ export const eventFieldSchemas = {
   reminders: remindersSchema,
   notes: createOptionalTextSchema(MAX_NOTES_LENGTH).label('Notes'),
   rrule: rruleSchema.allow(null),
+  calendarId: idSchema.allow(null).label('Calendar'),
 } satisfies Record<keyof EventFields, Joi.Schema>;
 
 export function getTimingErrors({ start, end, allDay }: EventTiming): FieldErrors | null {

@@ -9,12 +9,16 @@ import {
   updateCategory,
   updateEvent,
   updateOccurrence,
+  type EventFields,
 } from '@daycomb/core/calendar';
 import { requireRecord } from '@daycomb/core/records';
 import { eq, or } from 'drizzle-orm';
+import { loadCalendarMember, loadEventWithRole } from '../sharing/access';
+import { propagateEventEdit } from '../sharing/eventEdits';
+import { syncedSharedCalendars } from '../sharing/synced';
 import { serveCommand } from '../sync/commandRoute';
 import type { UserWrite } from '../sync/write';
-import { syncedCategories, syncedEvents } from './synced';
+import { syncedCategories } from './synced';
 import { categories, events } from './tables';
 
 /** Loads `categoryId` too, whoever owns it, so that core can tell a foreign id from a deleted one. */
@@ -23,8 +27,21 @@ export function loadCategories(write: UserWrite, categoryId?: string) {
   return write.loadWhere(syncedCategories, or(eq(categories.userId, write.userId), isRequested));
 }
 
-async function prepareEventEdit(write: UserWrite, input: { id: string; categoryId?: string }) {
-  await write.load(syncedEvents, input.id);
+/** The share lock orders the write against a member who joins, so that they do not miss the event. */
+async function loadDestinationCalendar(write: UserWrite, { calendarId }: Partial<EventFields>) {
+  if (!calendarId) return;
+  await write.load(syncedSharedCalendars, calendarId, 'share');
+  await loadCalendarMember(write, calendarId, write.userId);
+}
+
+async function prepareEventCreation(write: UserWrite, input: Partial<EventFields>) {
+  await loadDestinationCalendar(write, input);
+  await loadCategories(write, input.categoryId);
+}
+
+async function prepareEventEdit(write: UserWrite, input: Partial<EventFields> & { id: string }) {
+  await loadDestinationCalendar(write, input);
+  await loadEventWithRole(write, input.id);
   if (input.categoryId) await loadCategories(write, input.categoryId);
 }
 
@@ -45,9 +62,9 @@ export const calendarCommands = [
   serveCommand(createCategory, { prepare: (write) => loadCategories(write) }),
   serveCommand(updateCategory, { prepare: (write, { id }) => write.load(syncedCategories, id) }),
   serveCommand(deleteCategory, { prepare: prepareCategoryDeletion }),
-  serveCommand(createEvent, { prepare: (write, input) => loadCategories(write, input.categoryId) }),
-  serveCommand(updateEvent, { prepare: prepareEventEdit }),
+  serveCommand(createEvent, { prepare: prepareEventCreation }),
+  serveCommand(updateEvent, { prepare: prepareEventEdit, finish: propagateEventEdit }),
   serveCommand(deleteEvent, { prepare: prepareEventEdit }),
-  serveCommand(updateOccurrence, { prepare: prepareEventEdit }),
-  serveCommand(deleteOccurrence, { prepare: prepareEventEdit }),
+  serveCommand(updateOccurrence, { prepare: prepareEventEdit, finish: propagateEventEdit }),
+  serveCommand(deleteOccurrence, { prepare: prepareEventEdit, finish: propagateEventEdit }),
 ];

@@ -1,4 +1,5 @@
 import { TRAVEL_MODES, type EventExceptions } from '@daycomb/core/calendar';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -25,11 +26,18 @@ export const categories = pgTable(
   (table) => [index().on(table.userId)],
 );
 
+export const sharedCalendars = pgTable(
+  'shared_calendars',
+  { id: uuid().primaryKey(), ownerId: parentId(() => users.id), name: text().notNull() },
+  (table) => [index().on(table.ownerId)],
+);
+
 export const events = pgTable(
   'events',
   {
     id: uuid().primaryKey(),
     ownerId: parentId(() => users.id),
+    calendarId: uuid().references(() => sharedCalendars.id, { onDelete: 'set null' }),
     uid: text().notNull(),
     categoryId: uuid()
       .notNull()
@@ -57,5 +65,8 @@ export const events = pgTable(
   (table) => [
     unique('events_owner_uid_unique').on(table.ownerId, table.uid),
     index().on(table.categoryId),
+    index()
+      .on(table.calendarId)
+      .where(sql`calendar_id is not null`),
   ],
 );

@@ -101,6 +101,7 @@ export function readSeries(
   const rrule = readRule(master, fields);
   const series: EventDraft = {
     id: randomUUID(),
+    calendarId: null,
     rrule,
     extraStarts: [],
     exceptions: {},
