@@ -218,6 +218,7 @@ CREATE TABLE "categories" (
 CREATE TABLE "events" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
+	"calendar_id" uuid,
 	"uid" text NOT NULL,
 	"category_id" uuid NOT NULL,
 	"title" text NOT NULL,
@@ -239,6 +240,12 @@ CREATE TABLE "events" (
 	"last_date" date,
 	"updated_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "events_owner_uid_unique" UNIQUE("owner_id","uid")
+);
+--> statement-breakpoint
+CREATE TABLE "shared_calendars" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "blocks" (
@@ -434,6 +441,66 @@ CREATE TABLE "subscriptions" (
 	"checked_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "calendar_members" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"calendar_id" uuid NOT NULL,
+	"role" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_preferences" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	"category_id" uuid NOT NULL,
+	"reminders" jsonb NOT NULL,
+	"travel_alert" boolean NOT NULL,
+	"travel_mode" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "event_attendees" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"event_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "handovers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"event_id" uuid NOT NULL,
+	"original_start" text,
+	"sender_id" uuid NOT NULL,
+	"assignee_id" uuid,
+	"details" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invitation_declines" (
+	"invitation_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "invitation_declines_invitation_id_user_id_pk" PRIMARY KEY("invitation_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "invitation_splits" (
+	"invitation_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	CONSTRAINT "invitation_splits_invitation_id_event_id_pk" PRIMARY KEY("invitation_id","event_id")
+);
+--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"role" text
+);
+--> statement-breakpoint
+CREATE TABLE "removals" (
+	"user_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	"removed_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "removals_user_id_target_id_pk" PRIMARY KEY("user_id","target_id")
+);
+--> statement-breakpoint
 CREATE TABLE "feed_counters" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"position" bigint NOT NULL
@@ -534,7 +601,9 @@ ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_job_id_jobs_id_fk" FOREI
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_calendar_id_shared_calendars_id_fk" FOREIGN KEY ("calendar_id") REFERENCES "public"."shared_calendars"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shared_calendars" ADD CONSTRAINT "shared_calendars_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_user_id_users_id_fk" FOREIGN KEY ("blocked_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -556,6 +625,20 @@ ALTER TABLE "habit_logs" ADD CONSTRAINT "habit_logs_habit_id_habits_id_fk" FOREI
 ALTER TABLE "habits" ADD CONSTRAINT "habits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_members" ADD CONSTRAINT "calendar_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_members" ADD CONSTRAINT "calendar_members_calendar_id_shared_calendars_id_fk" FOREIGN KEY ("calendar_id") REFERENCES "public"."shared_calendars"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_preferences" ADD CONSTRAINT "calendar_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_attendees" ADD CONSTRAINT "event_attendees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_attendees" ADD CONSTRAINT "event_attendees_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "handovers_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "handovers_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "handovers_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitation_declines" ADD CONSTRAINT "invitation_declines_invitation_id_invitations_id_fk" FOREIGN KEY ("invitation_id") REFERENCES "public"."invitations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitation_declines" ADD CONSTRAINT "invitation_declines_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitation_splits" ADD CONSTRAINT "invitation_splits_invitation_id_invitations_id_fk" FOREIGN KEY ("invitation_id") REFERENCES "public"."invitations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitation_splits" ADD CONSTRAINT "invitation_splits_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_id_messages_id_fk" FOREIGN KEY ("id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "removals" ADD CONSTRAINT "removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_counters" ADD CONSTRAINT "feed_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -594,6 +677,8 @@ CREATE INDEX "time_entries_job_id_index" ON "time_entries" USING btree ("job_id"
 CREATE INDEX "time_entries_business_id_index" ON "time_entries" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "categories_user_id_index" ON "categories" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_category_id_index" ON "events" USING btree ("category_id");--> statement-breakpoint
+CREATE INDEX "events_calendar_id_index" ON "events" USING btree ("calendar_id") WHERE calendar_id is not null;--> statement-breakpoint
+CREATE INDEX "shared_calendars_owner_id_index" ON "shared_calendars" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_user_id");--> statement-breakpoint
 CREATE INDEX "contacts_contact_user_id_index" ON "contacts" USING btree ("contact_user_id");--> statement-breakpoint
 CREATE INDEX "conversation_members_user_id_index" ON "conversation_members" USING btree ("user_id");--> statement-breakpoint
@@ -616,6 +701,18 @@ CREATE INDEX "habits_user_id_index" ON "habits" USING btree ("user_id");--> stat
 CREATE INDEX "leased_jobs_claimable_index" ON "leased_jobs" USING btree ("name",coalesce(leased_until, due_at));--> statement-breakpoint
 CREATE INDEX "media_files_uploader_id_index" ON "media_files" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "calendar_members_calendar_id_index" ON "calendar_members" USING btree ("calendar_id");--> statement-breakpoint
+CREATE INDEX "calendar_members_user_id_index" ON "calendar_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "calendar_preferences_target_id_index" ON "calendar_preferences" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "calendar_preferences_user_id_index" ON "calendar_preferences" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "event_attendees_event_id_index" ON "event_attendees" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "event_attendees_user_id_index" ON "event_attendees" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "handovers_event_id_index" ON "handovers" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "handovers_sender_id_index" ON "handovers" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "handovers_assignee_id_index" ON "handovers" USING btree ("assignee_id");--> statement-breakpoint
+CREATE INDEX "invitation_declines_user_id_index" ON "invitation_declines" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "invitation_splits_event_id_index" ON "invitation_splits" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "invitations_target_id_index" ON "invitations" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "feed_entries_user_id_position_index" ON "feed_entries" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "card_charges_business_id_index" ON "card_charges" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "card_terminals_business_id_index" ON "card_terminals" USING btree ("business_id");--> statement-breakpoint

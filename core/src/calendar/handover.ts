@@ -20,6 +20,11 @@ export interface Handover {
 
 export const handoverKind = defineKind<Handover>('handover');
 
+export function pickSharedFields(fields: SharedFields): SharedFields {
+  const { title, start, end, allDay, timeZone, locationName, lat, lng, notes } = fields;
+  return { title, start, end, allDay, timeZone, locationName, lat, lng, notes };
+}
+
 function getOriginalStart(event: CalendarEvent, occurrence: Occurrence): LocalDateTime | null {
   return isSeries(event) ? occurrence.originalStart : null;
 }
@@ -29,11 +34,10 @@ export function getHandoverTarget(
   event: CalendarEvent,
   occurrence: Occurrence,
 ): Pick<Handover, 'eventId' | 'originalStart' | 'details'> {
-  const { title, start, end, allDay, timeZone, locationName, lat, lng, notes } = occurrence;
   return {
     eventId: event.id,
     originalStart: getOriginalStart(event, occurrence),
-    details: { title, start, end, allDay, timeZone, locationName, lat, lng, notes },
+    details: pickSharedFields(occurrence),
   };
 }
 

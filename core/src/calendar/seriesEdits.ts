@@ -146,7 +146,7 @@ export function editAllOccurrences(
   const dayShift = countDaysBetween(originalDate, targetDate);
   const rrule = fields.rrule ?? (event.rrule && moveRule(event.rrule, originalDate, targetDate));
   const startDate =
-    rrule && rrule !== event.rrule
+    rrule && (rrule !== event.rrule || dayShift !== 0)
       ? findAlignedStartDate(getStartDate(event), dayShift, rrule, targetDate)
       : addDays(getStartDate(event), dayShift);
   const seriesTiming = moveTiming(timing, startDate + getLocalStart(timing).slice(10));

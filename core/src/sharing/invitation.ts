@@ -12,6 +12,8 @@ export interface InvitationDetails {
   timing?: EventTiming;
   isRepeating?: boolean;
   locationName?: string | null;
+  /** The users who have joined, including the owner. */
+  participantCount?: number;
   /** The user who has taken a hand-over. */
   assigneeId?: string | null;
 }

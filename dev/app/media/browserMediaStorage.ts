@@ -19,6 +19,11 @@ export function openBrowserMediaStorage(userId: string): MediaStorage {
     return getOrCreate(filesById, id, () => createLocalFile(blob, name));
   }
 
+  async function listIds(area: MediaArea): Promise<string[]> {
+    const entries = await indexedDb.entries<string, StoredBlob>(store);
+    return entries.filter(([, storedBlob]) => storedBlob.area === area).map(([id]) => id);
+  }
+
   return {
     async save(area, id, { uri, name }) {
       const storedBlob = { area, name, blob: await readBlob(uri) };
@@ -29,14 +34,12 @@ export function openBrowserMediaStorage(userId: string): MediaStorage {
       const storedBlob = await indexedDb.get<StoredBlob>(id, store);
       return storedBlob ? getLocalFile(id, storedBlob) : null;
     },
-    async listPendingIds() {
-      const entries = await indexedDb.entries<string, StoredBlob>(store);
-      return entries.filter(([, { area }]) => area === 'pending').map(([id]) => id);
-    },
+    listPendingIds: () => listIds('pending'),
     async moveToCache(id) {
       const storedBlob = await indexedDb.get<StoredBlob>(id, store);
       if (storedBlob) await indexedDb.set(id, { ...storedBlob, area: 'cache' }, store);
     },
+    clearCache: async () => indexedDb.delMany(await listIds('cache'), store),
     clear: () => indexedDb.clear(store),
   };
 }

@@ -4,7 +4,7 @@ import { SwipePager } from '@/components/calendar/SwipePager';
 import { TimelineView } from '@/components/calendar/TimelineView';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { Row } from '@/components/common/Layout';
+import { Column, Row } from '@/components/common/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import {
@@ -26,11 +26,23 @@ function CalendarControls() {
   const view = useCalendarPage((page) => page.view);
   return (
     <>
-      <Segments
-        value={view}
-        options={CALENDAR_VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`) }))}
-        onChange={selectView}
-      />
+      <Row align="stretch">
+        <Column fills>
+          <Segments
+            value={view}
+            options={CALENDAR_VIEWS.map((value) => ({
+              value,
+              label: t(`calendar.views.${value}`),
+            }))}
+            onChange={selectView}
+          />
+        </Column>
+        <IconButton
+          icon="people"
+          label={t('sharing.calendars.title')}
+          onPress={() => openScreen('SharedCalendars')}
+        />
+      </Row>
       <Row align="stretch">
         <IconButton
           icon="chevronLeft"

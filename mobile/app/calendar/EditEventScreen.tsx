@@ -16,7 +16,8 @@ import {
   type EventFormValues,
 } from '@/stores/calendar/eventForm';
 import { closeScreens, goBack, type ScreenProps } from '@/stores/navigation';
-import { getRecords } from '@/stores/records';
+import { getRecords, useUser } from '@/stores/records';
+import { listInvitees, saveInvitees } from '@/stores/sharing/participants';
 
 /** The detail screen below the editor shows an occurrence that may no longer exist. */
 function closeEditorAndDetail() {
@@ -25,12 +26,17 @@ function closeEditorAndDetail() {
 
 function EventEditor({ selected }: { selected: SelectedEvent }) {
   const { t } = useTranslation();
-  const [initialValues] = useState(() => convertToFormValues(getEventFields(selected)));
+  const [initialValues] = useState(() =>
+    convertToFormValues(getEventFields(selected), listInvitees(getRecords(), selected.event.id)),
+  );
+  const isOwnEvent = useUser().id === selected.event.ownerId;
 
   async function saveEvent(values: EventFormValues) {
-    const scope = await saveEventEdits(selected, getEditedFields(initialValues, values));
-    if (scope === 'this') goBack();
-    else if (scope) closeEditorAndDetail();
+    const saved = await saveEventEdits(selected, getEditedFields(initialValues, values));
+    if (!saved) return;
+    saveInvitees(saved.eventId, initialValues.invitees, values.invitees);
+    if (saved.scope === 'this') goBack();
+    else closeEditorAndDetail();
   }
 
   async function deleteEvent() {
@@ -41,6 +47,7 @@ function EventEditor({ selected }: { selected: SelectedEvent }) {
     <EventForm
       title={t('calendar.event.edit')}
       initialValues={initialValues}
+      isOwnEvent={isOwnEvent}
       entryKey={getOccurrenceLink(selected.event, selected.occurrence)}
       actions={[{ label: t('calendar.event.delete'), isDestructive: true, onPress: deleteEvent }]}
       onSave={saveEvent}

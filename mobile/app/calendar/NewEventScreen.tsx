@@ -10,9 +10,12 @@ import {
 import { goBack, type ScreenProps } from '@/stores/navigation';
 import { runCommand } from '@/stores/records';
 import { createId } from '@/stores/runtime';
+import { saveInvitees } from '@/stores/sharing/participants';
 
 function saveNewEvent(values: EventFormValues) {
-  runCommand(createEvent, { id: createId(), ...convertToEventFields(values) });
+  const id = createId();
+  runCommand(createEvent, { id, ...convertToEventFields(values) });
+  saveInvitees(id, [], values.invitees);
   goBack();
 }
 
@@ -21,6 +24,7 @@ export function NewEventScreen({ route }: ScreenProps<'NewEvent'>) {
   const [initialValues] = useState(() => createNewEventValues(route.params));
   return (
     <EventForm
+      isOwnEvent
       title={t('calendar.event.new')}
       initialValues={initialValues}
       onSave={saveNewEvent}

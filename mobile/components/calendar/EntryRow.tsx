@@ -5,6 +5,8 @@ import { GAP, getMarkColor, INSET } from '@/constants/theme';
 import { openEntry } from '@/stores/calendar/navigation';
 import { useClock, useLocale } from '@/stores/clock';
 import { joinDetails, useFormatter } from '@/stores/format';
+import { useRecords } from '@/stores/records';
+import { formatAssignee } from '@/stores/sharing/format';
 import { usePalette } from '@/stores/theme';
 import { Chip } from '../common/Chip';
 import { Column } from '../common/Layout';
@@ -20,6 +22,9 @@ export function EntryRow({ entry, day }: Props) {
   const now = useClock((clock) => clock.now);
   const backgroundColor = getMarkColor(entry.color, usePalette());
   const coversDay = entry.start <= day.start && entry.end >= day.end;
+  const assigneeText = useRecords(
+    (records) => entry.assigneeId && formatAssignee(records, entry.assigneeId),
+  );
   const hasEnded = entry.end <= now;
 
   function formatStart(): string {
@@ -41,7 +46,7 @@ export function EntryRow({ entry, day }: Props) {
       <Column gap={0} fills>
         <Text tone={hasEnded ? 'secondary' : 'text'}>{entry.title}</Text>
         <Text size="caption" tone="secondary" numberOfLines={2}>
-          {joinDetails(entry.label, entry.locationName)}
+          {joinDetails(assigneeText, entry.label, entry.locationName)}
         </Text>
       </Column>
       {!coversDay && entry.start <= now && !hasEnded && <Chip label={t('calendar.today.now')} />}

@@ -5,6 +5,8 @@ import type { EventFormValues } from '@/stores/calendar/eventForm';
 import { Field } from '../forms/Field';
 import { FormScreen } from '../forms/FormScreen';
 import { TextRow } from '../forms/TextRow';
+import { CalendarRow } from '../sharing/CalendarRow';
+import { InviteesRow } from '../sharing/InviteesRow';
 import { CategoryRow } from './CategoryRow';
 import { EventOverviewCard } from './EventOverviewCard';
 import { EventPlaceRows } from './EventPlaceRows';
@@ -18,9 +20,11 @@ type Props = Pick<
   initialValues: EventFormValues;
   /** The key of the edited entry. A new event has none. */
   entryKey?: string;
+  /** Only its owner can move an event to another calendar. */
+  isOwnEvent: boolean;
 };
 
-export function EventForm({ initialValues, entryKey, ...screenProps }: Props) {
+export function EventForm({ initialValues, entryKey, isOwnEvent, ...screenProps }: Props) {
   const { t } = useTranslation();
   const form = useForm<EventFormValues>({ defaultValues: initialValues });
   const isAllDay = useWatch({ control: form.control, name: 'allDay' });
@@ -48,6 +52,10 @@ export function EventForm({ initialValues, entryKey, ...screenProps }: Props) {
         name="reminders"
         render={(field) => <RemindersRow {...field} isAllDay={isAllDay} />}
       />
+      {isOwnEvent && (
+        <Field form={form} name="calendarId" render={(field) => <CalendarRow {...field} />} />
+      )}
+      <Field form={form} name="invitees" render={(field) => <InviteesRow {...field} />} />
       <Field
         form={form}
         name="notes"

@@ -44,6 +44,9 @@ export function openMediaStorage(userId: string): MediaStorage {
       await saveFile('cache', id, file);
       new Directory(areas.pending, id).delete();
     },
+    async clearCache() {
+      if (areas.cache.exists) areas.cache.delete();
+    },
     async clear() {
       for (const directory of Object.values(areas)) if (directory.exists) directory.delete();
     },

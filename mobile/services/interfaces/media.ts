@@ -29,6 +29,8 @@ export interface MediaStorage {
   find(id: string): Promise<LocalFile | null>;
   listPendingIds(): Promise<string[]>;
   moveToCache(id: string): Promise<void>;
+  clearCache(): Promise<void>;
+  /** Removes both areas. */
   clear(): Promise<void>;
 }
 

@@ -7,6 +7,10 @@ import {
   findNearestOccurrence,
   findOccurrence,
   isSeries,
+  PERSONAL_FIELD_NAMES,
+  personalizeOccurrence,
+  pickPersonalFields,
+  pickSharedFields,
   updateEvent,
   updateOccurrence,
   type CalendarEvent,
@@ -15,10 +19,11 @@ import {
   type Occurrence,
 } from '@daycomb/core/calendar';
 import type { RecordReader } from '@daycomb/core/records';
+import { setPreference } from '@daycomb/core/sharing';
 import { t } from 'i18next';
 import { useClock } from '../clock';
 import { askChoice, askConfirmation } from '../dialog';
-import { getRecords, runCommand } from '../records';
+import { getRecords, getUser, runCommand } from '../records';
 import { createId } from '../runtime';
 import type { EventTarget } from './navigation';
 
@@ -41,22 +46,14 @@ export function findSelectedEvent(
 }
 
 export function getEventFields({ event, occurrence }: SelectedEvent): EventFields {
-  const { title, start, end, allDay, timeZone, reminders, notes } = occurrence;
-  const { locationName, lat, lng, travelAlert, travelMode } = occurrence;
-  const travelFields = { locationName, lat, lng, travelAlert, travelMode };
-  const categoryId =
-    findCategoryOrDefault(getRecords(), occurrence.categoryId)?.id ?? occurrence.categoryId;
+  const personalFields = pickPersonalFields(personalizeOccurrence(getRecords(), event, occurrence));
+  const category = findCategoryOrDefault(getRecords(), personalFields.categoryId);
   return {
-    title,
-    start,
-    end,
-    allDay,
-    timeZone,
-    reminders,
-    notes,
-    categoryId,
+    ...pickSharedFields(occurrence),
+    ...personalFields,
+    categoryId: category?.id ?? personalFields.categoryId,
+    calendarId: event.calendarId,
     rrule: event.rrule,
-    ...travelFields,
   };
 }
 
@@ -69,28 +66,52 @@ function askScope(title: string, scopes: readonly EditScope[], isDestructive = f
   return askChoice({ title, options });
 }
 
-/** Resolves to the scope that was saved, or to undefined if the user cancels. */
-export async function saveEventEdits(
+interface SavedEdit {
+  scope: EditScope;
+  /** The id of the new series if the edit split one off. */
+  eventId: string;
+}
+
+async function saveEventFields(
   { event, occurrence }: SelectedEvent,
   fields: Partial<EventFields>,
-): Promise<EditScope | undefined> {
-  if (Object.keys(fields).length === 0) return 'this';
+): Promise<SavedEdit | undefined> {
+  const eventId = event.id;
+  if (Object.keys(fields).length === 0) return { scope: 'this', eventId };
   if (!isSeries(event)) {
-    runCommand(updateEvent, { id: event.id, ...fields });
-    return 'this';
+    runCommand(updateEvent, { id: eventId, ...fields });
+    return { scope: 'this', eventId };
   }
-  const scopes = EDIT_SCOPES.filter((scope) => scope !== 'this' || fields.rrule === undefined);
+  const isSeriesEdit = fields.rrule !== undefined || fields.calendarId !== undefined;
+  const scopes = EDIT_SCOPES.filter((scope) => scope !== 'this' || !isSeriesEdit);
   const scope = await askScope(t('calendar.event.saveQuestion'), scopes);
   if (!scope) return undefined;
   const newId = scope === 'following' ? createId() : undefined;
   runCommand(updateOccurrence, {
-    id: event.id,
+    id: eventId,
     occurrence: occurrence.originalStart,
     scope,
     newId,
     ...fields,
   });
-  return scope;
+  const isSplit = newId && getRecords().get(eventKind, newId);
+  return { scope, eventId: isSplit ? newId : eventId };
+}
+
+/** Resolves to undefined if the user cancels. On another user's event, personal fields become a preference. */
+export async function saveEventEdits(
+  selected: SelectedEvent,
+  fields: Partial<EventFields>,
+): Promise<SavedEdit | undefined> {
+  if (selected.event.ownerId === getUser().id) return saveEventFields(selected, fields);
+
+  const { categoryId, reminders, travelAlert, travelMode, ...sharedFields } = fields;
+  const saved = await saveEventFields(selected, sharedFields);
+  if (saved && PERSONAL_FIELD_NAMES.some((name) => name in fields)) {
+    const personalFields = pickPersonalFields({ ...getEventFields(selected), ...fields });
+    runCommand(setPreference, { targetId: saved.eventId, ...personalFields });
+  }
+  return saved;
 }
 
 /** Resolves to whether the user confirmed. */

@@ -1,4 +1,5 @@
 import { EVENT_DEFAULTS, findCategoryOrDefault, type EventFields } from '@daycomb/core/calendar';
+import type { Profile } from '@daycomb/core/chat';
 import { getChangedFields } from '@daycomb/core/records';
 import { moveRule } from '@daycomb/core/recurrence';
 import {
@@ -23,21 +24,25 @@ export interface EventFormValues extends Omit<EventFields, 'categoryId'> {
   categoryId: string | undefined;
   /** False while `rrule` has changed only by following the start date. */
   isRuleEdited: boolean;
+  invitees: Profile[];
 }
 
 function addWallMinutes(time: LocalDateTime, minuteCount: number): LocalDateTime {
   return addMinutes(`${time}Z`, minuteCount).slice(0, 19);
 }
 
-export function convertToFormValues(fields: EventFields): EventFormValues {
+export function convertToFormValues(
+  fields: EventFields,
+  invitees: Profile[] = [],
+): EventFormValues {
   const { start, end, allDay, timeZone } = fields;
   const times = allDay
     ? { start: `${start}T09:00:00`, end: `${end}T10:00:00` }
     : { start: toLocalDateTime(start, timeZone), end: toLocalDateTime(end, timeZone) };
-  return { ...fields, ...times, isRuleEdited: false };
+  return { ...fields, ...times, invitees, isRuleEdited: false };
 }
 
-export function convertToEventFields({ isRuleEdited, ...values }: EventFormValues) {
+export function convertToEventFields({ isRuleEdited, invitees, ...values }: EventFormValues) {
   function convertTime(time: LocalDateTime): string {
     return values.allDay ? time.slice(0, 10) : toInstant(time, values.timeZone);
   }

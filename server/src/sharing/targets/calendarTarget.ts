@@ -18,7 +18,7 @@ export const calendarTarget: InvitationTarget = {
 
     await write.loadWhere(syncedCalendarMembers, eq(calendarMembers.calendarId, targetId));
     return {
-      details: { title: calendar.name },
+      details: { title: calendar.name, participantCount: calendar.memberIds.length },
       hasJoined: calendar.memberIds.includes(write.userId),
       removedAt: await findRemovalTime(write, targetId),
     };

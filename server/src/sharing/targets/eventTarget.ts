@@ -21,12 +21,14 @@ export const eventTarget: InvitationTarget = {
     const occurrence = findNearestOccurrence(event, toLocalDate(write.now, event.timeZone));
     if (!occurrence || !canEditEvent(write.records, event, senderId)) return undefined;
 
-    await write.loadWhere(syncedAttendees, eq(eventAttendees.eventId, targetId));
+    const attendees = await write.loadWhere(syncedAttendees, eq(eventAttendees.eventId, targetId));
+    const participantCount =
+      1 + attendees.filter((attendee) => attendee.status === 'accepted').length;
     const status = findAttendee(write.records, targetId, write.userId)?.status;
     const { title, locationName, start, end, allDay, timeZone } = occurrence;
     const timing = { start, end, allDay, timeZone };
     return {
-      details: { title, locationName, timing, isRepeating: isSeries(event) },
+      details: { title, locationName, timing, participantCount, isRepeating: isSeries(event) },
       hasJoined: status === 'accepted' || event.ownerId === write.userId,
       hasDeclined: status === 'declined',
       removedAt: await findRemovalTime(write, targetId),

@@ -19,7 +19,10 @@ export const groupTarget: InvitationTarget = {
       .from(conversationMembers)
       .where(isMember(targetId, write.userId));
     return {
-      details: { title: group.name ?? UNNAMED_GROUP_TITLE },
+      details: {
+        title: group.name ?? UNNAMED_GROUP_TITLE,
+        participantCount: group.memberIds.length,
+      },
       hasJoined: group.memberIds.includes(write.userId),
       removedAt: member?.removedAt,
     };
