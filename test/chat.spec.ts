@@ -76,7 +76,7 @@ test('a phone that was offline catches up on a reply, a reaction, an edit and a 
   await adaPhone.fillField('Message', 'Home at seven');
   await adaPhone.tapButton('Save');
   await chooseMessageAction(adaPhone, 'Wrong chat', 'Delete');
-  await adaPhone.tapButton('Delete for everyone');
+  await adaPhone.tapButton('Delete');
   await chooseMessageAction(adaPhone, 'Pasta tonight?', 'Reply');
   await sendMessage(adaPhone, 'Yes please');
   await expect.poll(() => listMessages(ada, conversationId)).toHaveLength(5);

@@ -1,6 +1,7 @@
 import { getPeerId, muteConversation, type Conversation } from '@daycomb/core/chat';
 import { useTranslation } from 'react-i18next';
-import { ConversationHeader } from '@/components/chat/ConversationHeader';
+import { AvatarCard, LARGE_AVATAR_SIZE } from '@/components/chat/AvatarCard';
+import { ConversationAvatar } from '@/components/chat/ConversationAvatar';
 import { GroupAdminRows } from '@/components/chat/GroupAdminRows';
 import { ToggleRow } from '@/components/forms/ToggleRow';
 import { BottomBar } from '@/components/ui/BottomBar';
@@ -8,7 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { Screen } from '@/components/ui/Screen';
 import { confirmLeaving, listRelationshipActions } from '@/stores/chat/conversationActions';
-import { joinMemberNames, useChat } from '@/stores/chat/conversations';
+import { getConversationSubtitle, joinMemberNames, useChat } from '@/stores/chat/conversations';
 import { openScreen, type ScreenProps } from '@/stores/navigation';
 import { runCommand, useRecords } from '@/stores/records';
 import { getSession } from '@/stores/session';
@@ -60,13 +61,20 @@ export function ConversationDetailsScreen({ route }: ScreenProps<'ConversationDe
   const { id } = route.params;
   const { t } = useTranslation();
   const chat = useChat(id);
+  const subtitle = useRecords((records) =>
+    chat ? getConversationSubtitle(records, chat.conversation) : '',
+  );
   if (!chat) return <MissingRecordScreen />;
 
   const { conversation, membership } = chat;
   const peerId = getPeerId(conversation, getSession().userId);
   return (
     <Screen footer={<BottomBar title={t('chat.details.title')} />}>
-      <ConversationHeader conversation={conversation} grows />
+      <AvatarCard
+        avatar={<ConversationAvatar conversation={conversation} size={LARGE_AVATAR_SIZE} />}
+        title={chat.title}
+        subtitle={subtitle}
+      />
       <ToggleRow
         label={t('chat.details.mute')}
         description={t('chat.details.muteDescription')}

@@ -70,7 +70,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
       scrolls={false}
       footer={<ConversationFooter chat={chat} onSend={() => listRef.current?.showLatest()} />}
     >
-      <ConversationHeader conversation={chat.conversation} hasDetailsButton />
+      <ConversationHeader chat={chat} />
       {isGroup && isRequest ? (
         <EmptyState
           icon="people"

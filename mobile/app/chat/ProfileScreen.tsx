@@ -2,15 +2,12 @@ import { updateAccount, updateAvatar } from '@daycomb/core/accounts';
 import { getChangedFields } from '@daycomb/core/records';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/chat/Avatar';
+import { AvatarCard, LARGE_AVATAR_SIZE } from '@/components/chat/AvatarCard';
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Layout';
-import { Text } from '@/components/common/Text';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { ProfileFields, type ProfileValues } from '@/components/forms/ProfileFields';
-import { INSET } from '@/constants/theme';
 import { choosePhotos } from '@/stores/media/attachments';
 import { goBack } from '@/stores/navigation';
 import { runCommand, runCommandOnline, useUser } from '@/stores/records';
@@ -37,15 +34,11 @@ export function ProfileScreen() {
 
   return (
     <FormScreen form={form} title={t('chat.profile.title')} onSave={saveProfile}>
-      <Card grows style={styles.overview}>
-        <Avatar profile={user} size={140} />
-        <Text role="heading" size="title" align="center">
-          {user.displayName}
-        </Text>
-        <Text size="caption" tone="secondary" align="center">
-          {t('chat.profile.visibility')}
-        </Text>
-      </Card>
+      <AvatarCard
+        avatar={<Avatar profile={user} size={LARGE_AVATAR_SIZE} />}
+        title={user.displayName}
+        subtitle={t('chat.profile.visibility')}
+      />
       <Row align="stretch">
         <Button fills icon="camera" label={photoLabel} onPress={choosePhoto} />
         {user.avatarKey !== null && (
@@ -60,7 +53,3 @@ export function ProfileScreen() {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  overview: { alignItems: 'center', justifyContent: 'center', gap: INSET, padding: 2 * INSET },
-});

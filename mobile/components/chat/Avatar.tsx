@@ -6,8 +6,6 @@ import { Text } from '../common/Text';
 import { Icon } from '../icons/Icon';
 import { MediaImage } from '../media/MediaImage';
 
-const LARGE_SIZE = 80;
-
 type Props = {
   profile?: Pick<Profile, 'displayName' | 'avatarKey'>;
   /** Shown if there is no profile. */
@@ -31,7 +29,7 @@ export function Avatar({ profile, icon = 'person', size = 40 }: Props) {
   return (
     <View aria-hidden style={[styles.tile, dimensions, { backgroundColor }]}>
       {profile?.displayName ? (
-        <Text size={size >= LARGE_SIZE ? 'display' : 'label'} allowFontScaling={false}>
+        <Text style={{ fontSize: 0.42 * size, lineHeight: 0.6 * size }} allowFontScaling={false}>
           {getInitials(profile.displayName)}
         </Text>
       ) : (

@@ -1,5 +1,5 @@
 import { MAX_MESSAGE_LENGTH } from '@daycomb/core/chat';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { BAR_HEIGHT, GAP, MIN_TARGET_SIZE } from '@/constants/theme';
@@ -14,16 +14,20 @@ import { FieldError } from '../forms/FieldRow';
 import { BottomBar } from '../ui/BottomBar';
 import { Quote } from './Quote';
 
+const MAX_INPUT_HEIGHT = 140;
+
 type Props = { conversationId: string; onSend(): void };
 
 export function Composer({ conversationId, onSend }: Props) {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
+  const [contentHeight, setContentHeight] = useState(0);
   const draft = useDraft(conversationId);
   const { edit, replyToSeq } = draft;
   const { text } = edit ?? draft;
   const length = text.trim().length;
   const excessCount = length - MAX_MESSAGE_LENGTH;
+  const minHeight = Math.min(Math.max(text ? contentHeight : 0, BAR_HEIGHT), MAX_INPUT_HEIGHT);
 
   const targetKey = edit?.messageId ?? replyToSeq;
   useEffect(() => {
@@ -32,6 +36,7 @@ export function Composer({ conversationId, onSend }: Props) {
 
   function submit() {
     submitDraft(conversationId);
+    setContentHeight(0);
     if (!edit) onSend();
   }
 
@@ -65,7 +70,10 @@ export function Composer({ conversationId, onSend }: Props) {
             placeholder={t('chat.composer.label')}
             value={text}
             onChangeText={(newText) => setDraftText(conversationId, newText)}
-            style={styles.input}
+            onContentSizeChange={({ nativeEvent }) =>
+              setContentHeight(nativeEvent.contentSize.height)
+            }
+            style={[styles.input, { minHeight }]}
           />
           {!edit && (
             <IconButton
@@ -73,7 +81,7 @@ export function Composer({ conversationId, onSend }: Props) {
               isOutlined={false}
               icon="plus"
               label={t('chat.composer.attach')}
-              onPress={() => showAttachmentMenu(conversationId).then(onSend)}
+              onPress={() => showAttachmentMenu(conversationId, onSend)}
               style={styles.attach}
             />
           )}
@@ -93,8 +101,8 @@ export function Composer({ conversationId, onSend }: Props) {
 const styles = StyleSheet.create({
   target: { flex: 1, justifyContent: 'center', paddingVertical: GAP },
   input: {
-    minHeight: BAR_HEIGHT,
-    paddingTop: 20,
+    maxHeight: MAX_INPUT_HEIGHT,
+    paddingTop: 21,
     paddingBottom: GAP,
     paddingRight: MIN_TARGET_SIZE,
   },

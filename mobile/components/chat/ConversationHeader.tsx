@@ -1,59 +1,47 @@
-import { getPeerId, type Conversation } from '@daycomb/core/chat';
 import { useTranslation } from 'react-i18next';
 import { INSET, MIN_TARGET_SIZE } from '@/constants/theme';
-import { getConversationTitle, joinMemberNames } from '@/stores/chat/conversations';
-import { formatHandle, useProfile } from '@/stores/chat/people';
+import { getConversationSubtitle, joinMemberNames, type Chat } from '@/stores/chat/conversations';
 import { useTypingUserIds } from '@/stores/chat/typing';
 import { joinDetails } from '@/stores/format';
 import { openScreen } from '@/stores/navigation';
 import { useRecords } from '@/stores/records';
-import { getSession } from '@/stores/session';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
 import { ConversationAvatar } from './ConversationAvatar';
 
-type Props = { conversation: Conversation; hasDetailsButton?: boolean; grows?: boolean };
+type Props = { chat: Chat };
 
-export function ConversationHeader({ conversation, hasDetailsButton, grows }: Props) {
+/** Its lines are capped, to leave the messages room while the keyboard is open. */
+export function ConversationHeader({ chat: { conversation, title } }: Props) {
   const { t } = useTranslation();
-  const { id, type, memberIds } = conversation;
-  const title = useRecords((records) => getConversationTitle(records, conversation));
-  const peer = useProfile(getPeerId(conversation, getSession().userId));
-  const typingIds = useTypingUserIds(id);
-  const names = useRecords((records) => joinMemberNames(records, typingIds));
-  const subtitle = joinDetails(
-    type === 'group'
-      ? t('chat.group.memberCount', { count: memberIds.length })
-      : formatHandle(peer),
-    names && t('chat.conversation.typing', { names, count: typingIds.length }),
-  );
-  // Above the messages, the header leaves them room even with the keyboard open.
-  const lineCount = hasDetailsButton ? 2 : undefined;
+  const typingIds = useTypingUserIds(conversation.id);
+  const subtitle = useRecords((records) => {
+    const names = joinMemberNames(records, typingIds);
+    return joinDetails(
+      getConversationSubtitle(records, conversation),
+      names && t('chat.conversation.typing', { names, count: typingIds.length }),
+    );
+  });
   return (
-    <Card grows={grows}>
+    <Card>
       <Row gap={INSET}>
-        <ConversationAvatar
-          conversation={conversation}
-          size={hasDetailsButton ? MIN_TARGET_SIZE : 80}
-        />
+        <ConversationAvatar conversation={conversation} size={MIN_TARGET_SIZE} />
         <Column gap={0} fills>
-          <Text role="heading" size="title" numberOfLines={lineCount}>
+          <Text role="heading" size="title" numberOfLines={2}>
             {title}
           </Text>
-          <Text size="caption" tone="secondary" numberOfLines={lineCount}>
+          <Text size="caption" tone="secondary" numberOfLines={2}>
             {subtitle}
           </Text>
         </Column>
-        {hasDetailsButton && (
-          <IconButton
-            isCompact
-            icon="more"
-            label={t('chat.details.title')}
-            onPress={() => openScreen('ConversationDetails', { id })}
-          />
-        )}
+        <IconButton
+          isCompact
+          icon="more"
+          label={t('chat.details.title')}
+          onPress={() => openScreen('ConversationDetails', { id: conversation.id })}
+        />
       </Row>
     </Card>
   );

@@ -6,6 +6,7 @@ import type { DisplayedMessage } from '@/stores/chat/timeline';
 import { joinDetails, useFormatter } from '@/stores/format';
 import { getSession } from '@/stores/session';
 import { findFirstWebUrl } from '@/stores/sharing/links';
+import { usePalette } from '@/stores/theme';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Row } from '../common/Layout';
@@ -33,6 +34,8 @@ export function MessageBubble(props: MessageBubbleProps) {
   const { conversationId, kind, body, replyToSeq, editedAt, deletedAt, outboxEntry } = message;
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
+  // In the dark palette, a cell is too close to the solid fill of the user's own messages.
+  const receivedFill = usePalette().scheme === 'dark' ? 'card' : 'cell';
   const isOwn = message.senderId === getSession().userId;
   const refusal = outboxEntry?.refusal;
 
@@ -50,7 +53,7 @@ export function MessageBubble(props: MessageBubbleProps) {
     onOpenMenu(message);
   }
 
-  const fill = isOwn ? 'solid' : 'cell';
+  const fill = isOwn ? 'solid' : receivedFill;
   const style = [styles.bubble, isOwn && styles.own];
   const content = (
     <>

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type NativeScrollEvent } from 'react-native';
-import { GAP } from '@/constants/theme';
+import { GAP, ROW_HEIGHT } from '@/constants/theme';
 import { getChatEngine } from '@/stores/chat/engine';
 import {
   listReceiptUserIds,
@@ -58,6 +58,7 @@ export function MessageList({ conversationId, isGroup, isRequest, initialSeq, re
     seq: initialSeq ?? (unreadCount > SCREEN_MESSAGE_COUNT ? readSeq + 1 : undefined),
     isHighlighted: initialSeq !== undefined,
   });
+  const isAtEnd = useRef(position.seq === undefined);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const [menuKey, setMenuKey] = useState<string>();
   const range = useMessageRange(conversationId, position.seq);
@@ -83,7 +84,14 @@ export function MessageList({ conversationId, isGroup, isRequest, initialSeq, re
   useImperativeHandle(ref, () => ({ showLatest }));
 
   function trackScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-    setIsScrolledBack(contentSize.height - contentOffset.y > 2 * layoutMeasurement.height);
+    const distanceFromEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    isAtEnd.current = distanceFromEnd < ROW_HEIGHT;
+    setIsScrolledBack(distanceFromEnd > layoutMeasurement.height);
+  }
+
+  /** The keyboard or a taller composer would otherwise cover the latest message. */
+  function keepEndVisible() {
+    if (isAtEnd.current && !hasNewer) listRef.current?.scrollToEnd({ animated: false });
   }
 
   if (messages.length === 0) {
@@ -100,7 +108,7 @@ export function MessageList({ conversationId, isGroup, isRequest, initialSeq, re
   const targetIndex = messages.findIndex(({ seq }) => seq === position.seq);
   const menuMessage = menuKey && messages.find((message) => getMessageKey(message) === menuKey);
   return (
-    <Column fills gap={0}>
+    <Column fills gap={0} onLayout={keepEndVisible}>
       <FlashList
         key={position.key}
         ref={listRef}

@@ -135,7 +135,12 @@ export class ChatEngine {
       await this.summaries.remove(id);
       this.removed.emit(id);
     }
-    for (const id of listedIds.slice(0, PREFETCHED_CONVERSATION_COUNT)) await this.prefetch(id);
+    const storedIds = new Set(await this.timelines.listStoredIds());
+    for (const [index, id] of listedIds.entries()) {
+      // An older conversation's stored text may have been edited or deleted.
+      const mayBeStale = storedIds.has(id) && this.summaries.all.get(id)?.rev !== 0;
+      if (index < PREFETCHED_CONVERSATION_COUNT || mayBeStale) await this.prefetch(id);
+    }
   }
 
   private async prefetch(conversationId: string): Promise<void> {

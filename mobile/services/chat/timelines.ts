@@ -67,6 +67,10 @@ export class Timelines {
     return this.getOrEmpty(conversationId);
   }
 
+  listStoredIds(): Promise<string[]> {
+    return this.storage.listIds();
+  }
+
   /** Every message that is readable offline, in all conversations. */
   async listStoredMessages(): Promise<Message[]> {
     return (await this.storage.readAll()).flatMap(([, { messages }]) => messages);

@@ -3,7 +3,6 @@ import { validateInput } from '@daycomb/core/validation';
 import { t } from 'i18next';
 import { showMenu } from '../dialog';
 import { attachFile, attachPhotos, type Attachment, type PhotoSource } from '../media/attachments';
-import { openLink } from '../navigation';
 import { EMPTY_DRAFT, getDraft, updateDraft } from './drafts';
 import { getChatEngine } from './engine';
 import { signalTyping } from './typing';
@@ -46,14 +45,17 @@ function sendAttachment(conversationId: string, attachment: Attachment): void {
   updateDraft(conversationId, { replyToSeq: null });
 }
 
-export function showAttachmentMenu(conversationId: string): Promise<void> {
+export function showAttachmentMenu(conversationId: string, onSend: () => void): Promise<void> {
+  function sendAll(attachments: Attachment[]) {
+    for (const attachment of attachments) sendAttachment(conversationId, attachment);
+    if (attachments.length > 0) onSend();
+  }
   async function sendPhotos(source: PhotoSource) {
-    for (const photo of await attachPhotos(source, MAX_PHOTO_COUNT))
-      sendAttachment(conversationId, photo);
+    sendAll(await attachPhotos(source, MAX_PHOTO_COUNT));
   }
   async function sendFile() {
     const file = await attachFile();
-    if (file) sendAttachment(conversationId, file);
+    sendAll(file ? [file] : []);
   }
   return showMenu(t('chat.composer.attach'), [
     { icon: 'camera', label: t('media.sources.camera'), onPress: () => sendPhotos('camera') },

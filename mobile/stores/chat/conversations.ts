@@ -17,7 +17,7 @@ import { useMemo } from 'react';
 import { useRecords, useUser } from '../records';
 import { getSession } from '../session';
 import { useSummaries } from './engine';
-import { getDisplayName } from './people';
+import { formatHandle, getDisplayName } from './people';
 
 const MAX_PREVIEW_LENGTH = 160;
 
@@ -41,6 +41,13 @@ export function getConversationTitle(records: RecordReader, conversation: Conver
   return conversation.type === 'direct'
     ? getMemberName(records, getPeerId(conversation, getSession().userId))
     : (conversation.name ?? joinMemberNames(records, conversation.memberIds));
+}
+
+export function getConversationSubtitle(records: RecordReader, conversation: Conversation): string {
+  const peerId = getPeerId(conversation, getSession().userId);
+  if (peerId) return formatHandle(records.get(profileKind, peerId));
+  const count = conversation.memberIds.length;
+  return conversation.type === 'group' ? t('chat.group.memberCount', { count }) : '';
 }
 
 /** One line that stands for a message in the chat list, a quote or a notification. */

@@ -1,6 +1,6 @@
 import type { Message, MessageEdit, NewMessage } from '@daycomb/core/chat';
 import { t } from 'i18next';
-import { askConfirmation, type MenuItem } from '../dialog';
+import { confirmDeletion, type MenuItem } from '../dialog';
 import { copyText } from '../feedback';
 import { discardUpload, retryUpload } from '../media/uploads';
 import { openScreen } from '../navigation';
@@ -28,12 +28,11 @@ export function discardUnsentMessage({ clientId, attachmentKey }: NewMessage): v
   if (attachmentKey) discardUpload(attachmentKey);
 }
 
-async function confirmDeletion(message: Message): Promise<void> {
-  const isConfirmed = await askConfirmation({
-    title: t('chat.message.deleteTitle'),
-    confirmLabel: t('chat.message.deleteConfirm'),
-    isDestructive: true,
-  });
+async function deleteMessage(message: Message): Promise<void> {
+  const isConfirmed = await confirmDeletion(
+    t('chat.message.deleteTitle'),
+    t('chat.message.deleteExplanation'),
+  );
   if (isConfirmed) queueEdit(message, { type: 'delete' });
 }
 
@@ -60,7 +59,7 @@ export function listMessageActions(message: DisplayedMessage): MenuItem[] {
       icon: 'trash',
       label: t('common.delete'),
       isDestructive: true,
-      onPress: () => (isSent ? confirmDeletion(message) : discardUnsentMessage(message)),
+      onPress: () => (isSent ? deleteMessage(message) : discardUnsentMessage(message)),
     },
     !isOwn && {
       icon: 'flag',

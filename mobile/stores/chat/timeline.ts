@@ -83,9 +83,7 @@ export function useMessageRange(conversationId: string, targetSeq?: number) {
 
   const load = useCallback(async () => {
     await timelines.catchUp(conversationId);
-    const isHeld = timelines.get(conversationId)?.messages.some(({ seq }) => seq === targetSeq);
-    if (!targetSeq || isHeld) return;
-    await loadMessagesAround(conversationId, targetSeq);
+    if (targetSeq) await loadMessagesAround(conversationId, targetSeq);
   }, [timelines, conversationId, targetSeq]);
   const remote = useRemoteData(load);
   useEffect(() => getSession().socket.onFrame('ready', remote.reload), [remote.reload]);
@@ -119,9 +117,12 @@ export function useMessageRange(conversationId: string, targetSeq?: number) {
   };
 }
 
-export function loadMessagesAround(conversationId: string, seq: number): Promise<void> {
-  const after = Math.max(seq - CONTEXT_MESSAGE_COUNT, 0);
-  return getChatEngine().timelines.loadPage(conversationId, { after });
+/** Needs no connection if the device holds the message together with a neighbour. */
+export async function loadMessagesAround(conversationId: string, seq: number): Promise<void> {
+  const { timelines } = getChatEngine();
+  const { messages } = await timelines.load(conversationId);
+  if (getContiguousRange(messages, seq).length > 1) return;
+  await timelines.loadPage(conversationId, { after: Math.max(seq - CONTEXT_MESSAGE_COUNT, 0) });
 }
 
 /** Fetches the message if the device does not hold it. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import type { MessagePage } from '@daycomb/core/chat';
 import { describe, expect, test } from 'vitest';
 import { setUpTestServer } from '../support/testServer';
@@ -88,6 +89,13 @@ describe('sending', () => {
     });
     client.release(true);
     expect(await delayedAck).toMatchObject({ seq: 3 });
+  });
+
+  test('a socket closes when its session ends', async () => {
+    const { sender, senderSocket } = await createContactPair(server);
+    const closed = once(senderSocket.webSocket, 'close');
+    await sender.call('DELETE', '/auth/session');
+    expect((await closed)[0]).toBe(4401);
   });
 
   test('a message of 10,000 characters is accepted', async () => {

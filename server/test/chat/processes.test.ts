@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
@@ -17,6 +17,7 @@ const DEV_ENTRY = fileURLToPath(new URL('../../../dev/server/main.ts', import.me
 const STARTUP_TIMEOUT_MS = 90_000;
 
 const server = setUpTestServer();
+const serverProcesses: { child: ChildProcess; exited: Promise<unknown> }[] = [];
 let secondUrl = '';
 let thirdUrl = '';
 
@@ -29,21 +30,14 @@ async function startServerProcess() {
     DATABASE_URL: server.context.settings.databaseUrl,
   };
   const child = spawn(process.execPath, ['--import', 'tsx', DEV_ENTRY], { env, stdio: 'ignore' });
-  const exited = once(child, 'exit');
-  return { url: `http://${LOOPBACK_HOST}:${port}`, child, exited };
-}
-
-const serverProcesses: Awaited<ReturnType<typeof startServerProcess>>[] = [];
-
-async function startHealthyProcess() {
-  const serverProcess = await startServerProcess();
-  serverProcesses.push(serverProcess);
-  await vi.waitFor(() => fetch(`${serverProcess.url}/health`), STARTUP_TIMEOUT_MS);
-  return serverProcess.url;
+  serverProcesses.push({ child, exited: once(child, 'exit') });
+  const url = `http://${LOOPBACK_HOST}:${port}`;
+  await vi.waitFor(() => fetch(`${url}/health`), STARTUP_TIMEOUT_MS);
+  return url;
 }
 
 beforeAll(async () => {
-  [secondUrl, thirdUrl] = await Promise.all([startHealthyProcess(), startHealthyProcess()]);
+  [secondUrl, thirdUrl] = await Promise.all([startServerProcess(), startServerProcess()]);
 }, STARTUP_TIMEOUT_MS);
 
 afterAll(async () => {
