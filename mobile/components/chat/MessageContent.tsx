@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../common/Text';
 import { FileRow } from '../media/FileRow';
 import { PhotoTile } from '../media/PhotoTile';
+import { InviteCard } from '../sharing/InviteCard';
 import { LinkedText } from '../sharing/LinkedText';
 import { LinkPreviewCard } from '../sharing/LinkPreviewCard';
 
@@ -22,9 +23,12 @@ export function MessageContent({ message, showsLinkPreview, onLongPress }: Props
     );
   if (invite) {
     return (
-      <View style={styles.attachment}>
-        <Text size="label">{t('chat.message.invitation', { title: body })}</Text>
-      </View>
+      <InviteCard
+        invitationId={message.id}
+        type={invite.type}
+        title={body}
+        onLongPress={onLongPress}
+      />
     );
   }
   return (

@@ -3,6 +3,7 @@ import { validateInput } from '@daycomb/core/validation';
 import { t } from 'i18next';
 import { showMenu } from '../dialog';
 import { attachFile, attachPhotos, type Attachment, type PhotoSource } from '../media/attachments';
+import { openLink } from '../navigation';
 import { EMPTY_DRAFT, getDraft, updateDraft } from './drafts';
 import { getChatEngine } from './engine';
 import { signalTyping } from './typing';
@@ -61,5 +62,10 @@ export function showAttachmentMenu(conversationId: string, onSend: () => void): 
     { icon: 'camera', label: t('media.sources.camera'), onPress: () => sendPhotos('camera') },
     { icon: 'image', label: t('media.sources.library'), onPress: () => sendPhotos('library') },
     { icon: 'file', label: t('media.sources.file'), onPress: sendFile },
+    {
+      icon: 'calendar',
+      label: t('sharing.send.menu'),
+      onPress: () => openLink(`/conversations/${conversationId}/invite`),
+    },
   ]);
 }
