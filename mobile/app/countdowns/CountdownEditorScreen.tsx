@@ -28,8 +28,8 @@ import { HeaderCard } from '@/components/ui/HeaderCard';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { useClock, useLocale } from '@/stores/clock';
 import { useCountdowns } from '@/stores/countdowns/countdowns';
+import { confirmDeletion } from '@/stores/dialog';
 import { showNotice } from '@/stores/feedback';
-import { confirmDeletion } from '@/stores/lists/confirmDeletion';
 import { useReadOnlyIds } from '@/stores/lists/limits';
 import { goBack, type ScreenProps } from '@/stores/navigation';
 import { runCommand, useRecord } from '@/stores/records';
@@ -58,12 +58,6 @@ function getTargetInput({ date, time }: CountdownValues, zone: string): Countdow
 
 function toggleArchivedAndLeave({ id, archived }: Countdown): void {
   runCommand(updateCountdown, { id, archived: !archived });
-  goBack();
-}
-
-async function deleteAndLeave({ id, title }: Countdown): Promise<void> {
-  if (!(await confirmDeletion(title))) return;
-  runCommand(deleteCountdown, { id });
   goBack();
 }
 
@@ -96,6 +90,12 @@ function CountdownForm({ countdown }: Props) {
     goBack();
     if (daysRemaining <= 0)
       showNotice({ message: t('lists.archivedNotice', { name: text.title }) });
+  }
+
+  async function deleteAndLeave({ id, title }: Countdown): Promise<void> {
+    if (!(await confirmDeletion(t('lists.deleteQuestion', { name: title })))) return;
+    runCommand(deleteCountdown, { id });
+    goBack();
   }
 
   function listActions(savedCountdown: Countdown) {

@@ -1,9 +1,9 @@
-import type { ComponentType } from 'react';
+import { Activity, type ReactElement } from 'react';
 import { ListsBar } from '@/components/lists/ListsBar';
 import { Screen } from '@/components/ui/Screen';
 import { openNewCountdown } from '@/stores/countdowns/countdowns';
 import { openNewHabit } from '@/stores/habits/actions';
-import { useListsSegment, type ListsSegment } from '@/stores/lists/segment';
+import { LISTS_SEGMENTS, useListsSegment, type ListsSegment } from '@/stores/lists/segment';
 import { openScreen } from '@/stores/navigation';
 import { useTodoDraft } from '@/stores/todos/draft';
 import { useSelectedTodoList } from '@/stores/todos/selectedList';
@@ -16,18 +16,23 @@ function openNewTodo(): void {
   openScreen('TodoEditor', { listId, title: useTodoDraft.getState().text });
 }
 
-const SEGMENTS: Record<ListsSegment, { Content: ComponentType; onAdd(): void }> = {
-  todos: { Content: TodosSegment, onAdd: openNewTodo },
-  habits: { Content: HabitsSegment, onAdd: openNewHabit },
-  countdowns: { Content: CountdownsSegment, onAdd: openNewCountdown },
+const SEGMENTS: Record<ListsSegment, { content: ReactElement; onAdd(): void }> = {
+  todos: { content: <TodosSegment />, onAdd: openNewTodo },
+  habits: { content: <HabitsSegment />, onAdd: openNewHabit },
+  countdowns: { content: <CountdownsSegment />, onAdd: openNewCountdown },
 };
 
+/** A hidden segment keeps its rows mounted, because mounting them is most of the cost of a switch. */
 export function ListsScreen() {
   const { segment } = useListsSegment();
-  const { Content, onAdd } = SEGMENTS[segment];
+  const { onAdd } = SEGMENTS[segment];
   return (
     <Screen scrolls={false} footer={<ListsBar segment={segment} onAdd={onAdd} />}>
-      <Content />
+      {LISTS_SEGMENTS.map((name) => (
+        <Activity key={name} mode={name === segment ? 'visible' : 'hidden'}>
+          {SEGMENTS[name].content}
+        </Activity>
+      ))}
     </Screen>
   );
 }

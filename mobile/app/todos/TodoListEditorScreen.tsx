@@ -14,7 +14,7 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { TextRow } from '@/components/forms/TextRow';
 import { HeaderCard } from '@/components/ui/HeaderCard';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
-import { confirmDeletion } from '@/stores/lists/confirmDeletion';
+import { confirmDeletion } from '@/stores/dialog';
 import { goBack, type ScreenProps } from '@/stores/navigation';
 import { getRecords, runCommand, useRecord, useRecords } from '@/stores/records';
 import { createId } from '@/stores/runtime';
@@ -40,7 +40,8 @@ export function TodoListEditorScreen({ route: { params } }: ScreenProps<'TodoLis
 
   async function deleteList({ id, name }: TodoList) {
     const count = getRecords().listBy(todoKind, 'listId', id).length;
-    if (!(await confirmDeletion(name, t('lists.todos.lists.deleteMessage', { count })))) return;
+    const message = t('lists.todos.lists.deleteMessage', { count });
+    if (!(await confirmDeletion(t('lists.deleteQuestion', { name }), message))) return;
     runCommand(deleteTodoList, { id });
     goBack();
   }

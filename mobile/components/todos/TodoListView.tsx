@@ -1,6 +1,6 @@
 import { sortBy } from '@daycomb/core/collections';
 import type { RecordReader } from '@daycomb/core/records';
-import { searchItems } from '@daycomb/core/text';
+import { createSearch } from '@daycomb/core/text';
 import {
   isTodoOverdue,
   sortTodos,
@@ -48,14 +48,16 @@ export function TodoListView({ list }: Props) {
   );
   const overdueCount = open.filter((todo) => isTodoOverdue(todo, today)).length;
 
+  const searchTodos = useMemo(
+    () => createSearch([...open, ...done], ({ title }) => title),
+    [open, done],
+  );
   const items = useMemo((): readonly ListItem[] => {
-    if (query) {
-      return searchItems([...open, ...done], query, ({ title }) => title);
-    }
+    if (query) return searchTodos(query);
     if (done.length === 0) return open;
     const shownDone = isDoneShown ? sortBy(done, ({ doneAt }) => doneAt ?? '').reverse() : [];
     return [...open, DONE_TOGGLE, ...shownDone];
-  }, [open, done, query, isDoneShown]);
+  }, [open, done, query, searchTodos, isDoneShown]);
 
   function addTypedTodo() {
     if (text.trim() !== '') addTodo({ title: text, listId: list.id });

@@ -8,13 +8,13 @@ import { getFormatter, joinDetails } from '@/stores/format';
 import { formatRelativeDate } from '@/stores/lists/format';
 import { openScreen } from '@/stores/navigation';
 import { usePalette } from '@/stores/theme';
-import { showTodoMenu, toggleTodoDone } from '@/stores/todos/actions';
+import { showTodoMenu } from '@/stores/todos/actions';
 import { Chip } from '../common/Chip';
 import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { Hexagon } from '../icons/Hexagon';
 import { Icon } from '../icons/Icon';
+import { TodoCheckbox } from './TodoCheckbox';
 
 const PRIORITY_TONES: Record<TodoPriority, Tone> = {
   none: 'secondary',
@@ -48,15 +48,7 @@ export const TodoRow = memo(function TodoRow({ todo, today, isOnToday }: Props) 
       align="stretch"
       style={isOnToday ? styles.onToday : [styles.outlined, { borderColor: outline }]}
     >
-      <Touchable
-        role="checkbox"
-        aria-label={title}
-        aria-checked={done}
-        onPress={() => toggleTodoDone(todo)}
-        style={styles.checkbox}
-      >
-        <Hexagon variant={done ? 'solid' : 'outline'} />
-      </Touchable>
+      <TodoCheckbox todo={todo} />
       <Touchable
         aria-label={t('lists.todos.editLabel', {
           details: joinDetails(title, detail, priorityLabel),
@@ -90,7 +82,6 @@ export const TodoRow = memo(function TodoRow({ todo, today, isOnToday }: Props) 
 const styles = StyleSheet.create({
   outlined: { minHeight: ROW_HEIGHT, borderWidth: 1, borderRadius: RADIUS },
   onToday: { marginHorizontal: -INSET },
-  checkbox: { alignItems: 'center' },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -11,9 +11,9 @@ import {
 import type { LocalDate } from '@daycomb/core/time';
 import { t } from 'i18next';
 import { useClock } from '../clock';
+import { confirmDeletion } from '../dialog';
 import { playConfirmHaptic, showUndoNotice } from '../feedback';
 import { joinDetails } from '../format';
-import { confirmDeletion } from '../lists/confirmDeletion';
 import { formatProgress, formatRelativeDate } from '../lists/format';
 import { getCommandContext } from '../lists/limits';
 import { goBack, openScreen } from '../navigation';
@@ -62,7 +62,8 @@ export function archiveHabitAndLeave({ id, name }: Habit): void {
 }
 
 export async function deleteHabitAndLeave({ id, name }: Habit): Promise<void> {
-  if (!(await confirmDeletion(name, t('lists.habits.deleteMessage')))) return;
+  const question = t('lists.deleteQuestion', { name });
+  if (!(await confirmDeletion(question, t('lists.habits.deleteMessage')))) return;
   runCommand(deleteHabit, { id });
   goBack();
 }

@@ -1,8 +1,8 @@
-import { getActivePlan, getReadOnlyIds } from '@daycomb/core/plans';
+import { getReadOnlyIds } from '@daycomb/core/plans';
 import type { CommandContext } from '@daycomb/core/records';
 import type { Instant } from '@daycomb/core/time';
-import { useClock } from '../clock';
-import { getRecords, useUser } from '../records';
+import { useActivePlan } from '../plans/plan';
+import { getRecords } from '../records';
 import { getNow } from '../runtime';
 import { getSession } from '../session';
 
@@ -16,7 +16,5 @@ export function useReadOnlyIds(
   resource: 'habits' | 'countdowns',
   activeItems: readonly { id: string; createdAt: Instant }[],
 ): Set<string> {
-  const user = useUser();
-  const plan = useClock(({ now }) => getActivePlan(user, now));
-  return getReadOnlyIds(plan, resource, activeItems);
+  return getReadOnlyIds(useActivePlan(), resource, activeItems);
 }
