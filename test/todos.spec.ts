@@ -164,3 +164,20 @@ test('the editor takes initial values from its route and links to their source',
 
   await expect(phone.getButton('Delete account')).toBeVisible();
 });
+
+test('a long list scrolls to a to-do that arrived while another segment was shown', async () => {
+  for (let number = 1; number <= 60; number++) await createTodo(`Errand ${number}`);
+  await phone.tapTab('Lists');
+  await expect(phone.getText('60 to do')).toBeVisible();
+  await phone.tapTab('Habits');
+  await createTodo('Newest');
+  await phone.tapTab('To-dos');
+  await expect(phone.getText('61 to do')).toBeVisible();
+
+  await phone.page.mouse.move(200, 300);
+
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 5000);
+    await expect(getCheckbox('Newest')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+});
