@@ -1,0 +1,4 @@
+export * from './clientPlanner';
+export * from './habitPlanner';
+export * from './importPlan';
+export * from './todoPlanner';
