@@ -1,7 +1,7 @@
 import { jobKind, signatureKind } from '@daycomb/core/business';
 import sharp from 'sharp';
 import { getSamplePlace } from '../dev/server/travel/gazetteer';
-import { createJob, createTeam, uploadImage } from '../server/test/business/support';
+import { addJobPhoto, createJob, createTeam } from '../server/test/business/support';
 import { downloadBytes, signMedia } from '../server/test/media/support';
 import { choosePhoto, drawSignature, openJob } from './support/business';
 import { expect, test } from './support/fixtures';
@@ -95,11 +95,7 @@ test("the owner's photo of an assigned job opens offline without having been vie
   const download = phone.page.waitForResponse(
     (response) => response.headers()['content-type'] === 'image/png',
   );
-  await owner.call('POST', '/job-photos', {
-    id: crypto.randomUUID(),
-    jobId: job.id,
-    storageKey: await uploadImage(owner),
-  });
+  await addJobPhoto(owner, job);
   await (await download).finished();
 
   await phone.goOffline();

@@ -1,5 +1,6 @@
 import { businessKind, clientKind, jobKind } from '@daycomb/core/business';
 import {
+  addJobPhoto,
   createBusiness,
   createTeam,
   inviteUser,
@@ -150,6 +151,31 @@ test("removing a worker clears the job and the timer from the worker's phone", a
   await expect(workerPhone.getButton('Stop timer')).toBeHidden();
   await workerPhone.tapTab('Business');
   await expect(workerPhone.getButton('See plans')).toBeVisible();
+});
+
+test('removing a worker deletes the job photos that their phone had downloaded', async ({
+  stack,
+  openPhone,
+}) => {
+  const { owner, worker, member, job } = await createTeam(stack);
+  await addJobPhoto(owner, job);
+  const { page } = await openPhone(worker);
+
+  function countStoredFiles() {
+    return page.evaluate(async (databaseName) => {
+      function waitForResult(request) {
+        return new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      }
+      const databases = await indexedDB.databases();
+      if (!databases.some(({ name }) => name === databaseName)) return undefined;
+      const database = await waitForResult(indexedDB.open(databaseName));
+      return waitForResult(database.transaction('blobs').objectStore('blobs').count());
+    }, `media-${worker.id}`);
+  }
+
+  await expect.poll(countStoredFiles).toBe(1);
+  await owner.call('DELETE', `/team-members/${member.id}`);
+  await expect.poll(countStoredFiles).toBe(0);
 });
 
 test('an owner transfers the business while deleting their account, and their hours stay', async ({

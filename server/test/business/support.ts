@@ -49,6 +49,11 @@ export async function uploadImage(user) {
   return response.body.key;
 }
 
+export async function addJobPhoto(user, job) {
+  const storageKey = await uploadImage(user);
+  return user.call('POST', '/job-photos', { id: randomUUID(), jobId: job.id, storageKey });
+}
+
 export function setPlan(user, plan) {
   return user.call('POST', '/dev/session', { handle: user.session.user.handle, plan });
 }
