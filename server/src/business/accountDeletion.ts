@@ -27,7 +27,7 @@ async function assertNoOwnedTeam(write: UserWrite): Promise<void> {
 
 /** A business without a team is deleted by cascade. Time entries remain, with a null `userId`. */
 export async function prepareAccountDeletion(write: UserWrite): Promise<void> {
-  const { db, userId, records, now } = write;
+  const { userId, records, now } = write;
   await assertNoOwnedTeam(write);
 
   await loadRunningEntries(write, eq(timeEntries.userId, userId));
