@@ -98,3 +98,19 @@ test('deleting an account warns that the store keeps billing', async ({ openPhon
 
   await expect(phone.getText(/the App Store keeps charging you/)).toBeVisible();
 });
+
+test('an interrupted confirmation is repeated when the app next connects', async ({
+  openPhone,
+  stack,
+}) => {
+  const phone = await openPlans(openPhone, await stack.createUser());
+  await phone.page.route('**/subscriptions', (route) => route.abort(), { times: 1 });
+  await phone.tapButton(/^Subscribe to Pro/);
+  await phone.tapButton('Pay');
+  await expect(phone.getText(/^Your payment went through/)).toBeVisible();
+
+  await phone.goOffline();
+  await phone.goOnline();
+
+  await expect(phone.getText(/^You are on Pro/)).toBeVisible();
+});

@@ -24,8 +24,8 @@ function LimitValue({ limit }: { limit: number | boolean }) {
   const { t } = useTranslation();
   if (limit === true) return <Hexagon variant="solid" size={18} />;
   return (
-    <Text size="label" align="center">
-      {limit === Infinity ? t('plans.values.any') : limit || '–'}
+    <Text size="caption" align="center">
+      {limit === Infinity ? t('plans.values.unlimited') : limit || '–'}
     </Text>
   );
 }

@@ -9,6 +9,7 @@ import {
 } from '@daycomb/core/plans';
 import { userKind, type Plan } from '@daycomb/core/accounts';
 import { t } from 'i18next';
+import { isTransientError } from '@/services/api/http';
 import { combineUnsubscribes } from '@/services/emitter';
 import type { Unsubscribe } from '@/services/interfaces/device';
 import type { PlanOffer, StorePurchase } from '@/services/interfaces/plans';
@@ -41,6 +42,20 @@ async function confirmPurchase(purchase: StorePurchase): Promise<Plan> {
   return getEntitlement(subscriptions, getNow()).plan;
 }
 
+async function confirmNewPurchase(purchase: StorePurchase): Promise<void> {
+  try {
+    // Apple starts a lower plan only at the next renewal.
+    const hasStarted = (await confirmPurchase(purchase)) === purchase.plan;
+    const messageKey = hasStarted ? 'plans.results.purchased' : 'plans.results.deferred';
+    showNotice({ message: t(messageKey, { plan: PLAN_NAMES[purchase.plan] }) });
+  } catch (error) {
+    if (!isTransientError(error)) throw error;
+    // The usual "try again" message would suggest paying twice. `monitorPurchases` retries.
+    reportError(error);
+    showNotice({ message: t('plans.results.unconfirmed') });
+  }
+}
+
 /** One store cannot change or replace a subscription that the other one bills. */
 function assertBilledByThisStore(subscription: Subscription | undefined): void {
   if (subscription && subscription.store !== getServices().billing.store) {
@@ -58,10 +73,7 @@ export async function purchasePlan(plan: PaidPlan): Promise<void> {
 
   const result = await billing.purchase(plan, getSession().userId);
   if (result.status === 'purchased') {
-    // Apple starts a lower plan only at the next renewal.
-    const hasStarted = (await confirmPurchase(result.purchase)) === plan;
-    const messageKey = hasStarted ? 'plans.results.purchased' : 'plans.results.deferred';
-    showNotice({ message: t(messageKey, { plan: PLAN_NAMES[plan] }) });
+    await confirmNewPurchase(result.purchase);
   } else if (result.status !== 'cancelled') {
     showNotice({
       message: t(`plans.results.${result.status}`),
