@@ -165,3 +165,16 @@ test('the banner opens the place in the maps app', async ({ openPhone, stack }) 
 
   await expect(phone.getText('A phone opens its maps app at Hillside School.')).toBeVisible();
 });
+
+test('a recent place can be chosen again offline', async ({ openPhone, stack }) => {
+  const phone = await openPhone(await stack.createUser(), { now: NOW });
+  await searchPlaceForNewEvent(phone, 'mill lane');
+  await phone.tapButton(/^14 Mill Lane/);
+  await phone.tapButton('Clear Location');
+  await phone.goOffline();
+
+  await phone.openField('Location');
+  await phone.tapButton(/^14 Mill Lane/);
+
+  await expect(phone.getButton('Location: 14 Mill Lane, Combeford')).toBeVisible();
+});
