@@ -30,7 +30,7 @@ export function getTripRange(now: Instant): TimeRange {
 /** A trip is a future timed entry with coordinates, or with a typed place and travel alerts on. */
 export function selectTrips(entries: CalendarEntry[], now: Instant): CalendarEntry[] {
   return entries
-    .filter(({ allDay, start }) => !allDay && start > now)
+    .filter(({ allDay, start, assigneeId }) => !allDay && start > now && !assigneeId)
     .filter(({ lat, locationName, travelAlert }) => lat !== null || (travelAlert && locationName))
     .slice(0, MAX_TRIP_COUNT);
 }

@@ -35,6 +35,7 @@ test.each([
   ['a typed place alone', { lat: null }, 0],
   ['no place', { lat: null, locationName: null, travelAlert: true }, 0],
   ['no time', { allDay: true }, 0],
+  ['another person assigned', { assigneeId: 'sam' }, 0],
   ['a start in the past', { start: toInstant('07:00') }, 0],
 ])('an entry with %s (%j) gives %i trips', (_name, fields, expectedCount) => {
   expect(selectTrips([{ ...TRIP, ...fields }], toInstant('08:00'))).toHaveLength(expectedCount);

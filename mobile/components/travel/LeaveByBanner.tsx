@@ -44,7 +44,9 @@ export function LeaveByBanner() {
   const nextTrip = selectTrips(entries, now).find(isDepartureToday);
   if (nextTrip) return <TripBanner trip={nextTrip} />;
 
-  const nextEntry = entries.find(({ allDay, start }) => !allDay && start > now);
+  const nextEntry = entries.find(
+    ({ allDay, start, assigneeId }) => !allDay && start > now && !assigneeId,
+  );
   if (nextEntry && nextEntry.start < midnight) return <NextEntryBanner entry={nextEntry} />;
 
   const hasEntriesToday = entries.some(({ start }) => start < midnight);
