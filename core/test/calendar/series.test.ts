@@ -149,3 +149,12 @@ test('a deletion removes exactly the occurrences in its scope', () => {
     }),
   );
 });
+
+test('moving all of a weekday series that began on a Friday leaves no Saturday occurrence', () => {
+  const series = createSeries({
+    ...createTimes('2027-03-05', '15:15'),
+    rrule: 'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR;COUNT=5',
+  });
+  series.update('all', SECOND, createTimes('2027-03-10', '15:15'));
+  expect(series.listSummaries()).not.toContain('03-06T15:15 Swim');
+});

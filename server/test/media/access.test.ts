@@ -6,6 +6,7 @@ import { connectChatSocket } from '../../../dev/server/chat/chatClient';
 import { deleteOrphanedMediaTask, ORPHAN_RETENTION_DAYS } from '../../src/media/cleanup';
 import { getObjectName } from '../../src/media/objects';
 import { mediaFiles } from '../../src/media/tables';
+import { createTeam, uploadImage } from '../business/support';
 import { createActiveGroup, createUsers } from '../sharing/support';
 import { setUpTestServer } from '../support/testServer';
 import { signMedia, uploadMedia } from './support';
@@ -108,6 +109,15 @@ describe('cleanup', () => {
     const { key } = await shareFileInGroup();
     await runCleanupAfter(ORPHAN_RETENTION_DAYS + 1);
     expect(await findMediaRow(key)).toBeDefined();
+  });
+
+  test("keeps a deleted worker's job photos for the business", async () => {
+    const { owner, worker, job } = await createTeam(server);
+    const storageKey = await uploadImage(worker);
+    await worker.call('POST', '/job-photos', { id: randomUUID(), jobId: job.id, storageKey });
+    await worker.call('DELETE', '/account');
+    await runCleanupAfter(0);
+    expect((await fetch((await signMedia(owner, storageKey)).url)).status).toBe(200);
   });
 
   test("deletes a deleted account's attachments at once", async () => {
