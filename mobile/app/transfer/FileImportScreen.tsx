@@ -13,7 +13,10 @@ export function FileImportScreen() {
   const result = useFileImport((state) => state.result);
   const isBusy = useFileImport((state) => state.progress !== null);
   const businessId = useCurrentMembership()?.business.id;
-  const chooseFile = () => previewImport(businessId);
+
+  function chooseFile() {
+    return previewImport(businessId);
+  }
 
   const footer = (
     <>

@@ -57,7 +57,7 @@ export function createClientPlanner(
 
   return ({ exportedId, fields }, rowNumber) => {
     const keys = getClientKeys(fields);
-    const id = deriveId('import', 'client', businessId, keys.fullKey);
+    const id = deriveId('import', 'client', businessId, keys.fullKey, exportedId);
     const firstRowNumber = getOrCreate(firstRowNumbersById, id, () => rowNumber);
     if (firstRowNumber !== rowNumber) {
       throw createConflictError(

@@ -82,7 +82,11 @@ export function isKnownClientColumn(key: string): boolean {
 /** A name column is not enough beside unknown ones: a price list has one too. */
 export function isClientHeader(header: Header): boolean {
   const { name, contact, company, email, phone } = CLIENT_COLUMNS;
-  const hasAnyColumn = (patterns: RegExp[]) => patterns.some((item) => header.hasColumns(item));
+
+  function hasAnyColumn(patterns: RegExp[]) {
+    return patterns.some((item) => header.hasColumns(item));
+  }
+
   return (
     hasAnyColumn([name, contact, company, ...NAME_PART_COLUMNS]) &&
     (hasAnyColumn([email, phone, ...ALL_ADDRESS_COLUMNS]) ||

@@ -19,6 +19,7 @@ import {
 
 /** Google Contacts puts several values in one cell. */
 const VALUE_SEPARATOR = ':::';
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 export interface ClientDraft {
   /** The record's id, if the row comes from a Daycomb export. */
@@ -86,7 +87,8 @@ export function* readClients({ header, rows }: Sheet): Generator<ParsedRow<Clien
   function readClient(row: SheetRow): ParsedRow<ClientDraft> {
     const changes = new RowChanges();
     const name = readName(header, row, changes);
-    if (!name) return skipRow(row, row.cells.find(Boolean) ?? '', 'It has no name.');
+    if (!LETTER_OR_DIGIT.test(name))
+      return skipRow(row, row.cells.find(Boolean) ?? '', 'It has no name.');
 
     function readField(label: string, field: 'email' | 'phone' | 'taxNumber') {
       const values = listValues(header, row, CLIENT_COLUMNS[field]);

@@ -18,9 +18,11 @@ export function* readDaycombTodos(
   );
   for (const row of rows) {
     const changes = new RowChanges();
-    const getCell = (column: string) => header.getCell(row, column);
-    const readInstant = (label: string, column: string) =>
-      dates.readDate(label, getCell(column), changes)?.instant ?? options.now;
+    const getCell = header.createCellGetter(row);
+
+    function readInstant(label: string, column: string) {
+      return dates.readDate(label, getCell(column), changes)?.instant ?? options.now;
+    }
 
     const dueDate = dates.readDate('Due date', getCell('duedate'), changes)?.date ?? null;
     const reminderText = getCell('reminder');

@@ -120,6 +120,9 @@ function cleanHistory(history: (LoopEntry | null)[] | undefined, changes: RowCha
     changes.addReason(`History rows left out for an unreadable date or value: ${unreadableCount}.`);
   }
   if (entries.some(({ hasNote }) => hasNote)) changes.addReason('Notes on days are left out.');
+  if (entries.some(({ isDateAmbiguous }) => isDateAmbiguous)) {
+    changes.addReason('Its dates can be read in two ways, and follow this phone’s region.');
+  }
   const entriesByDate = new Map(entries.map((entry) => [entry.date, entry]));
   return sortBy([...entriesByDate.values()], ({ date }) => date);
 }

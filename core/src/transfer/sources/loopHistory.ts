@@ -1,7 +1,7 @@
 import { habitDateSchema } from '../../habits';
 import type { LocalDate } from '../../time';
 import { DateReader } from './dates';
-import type { ReadOptions } from './row';
+import { RowChanges, type ReadOptions } from './row';
 import { toNameKey, type SheetRow } from './sheet';
 import { normalizeCode } from './todoDraft';
 
@@ -30,6 +30,7 @@ export interface LoopEntry {
   /** A number is the amount of a numerical habit. */
   value: LoopMark | number;
   hasNote: boolean;
+  isDateAmbiguous: boolean;
 }
 
 /** The rows of a Checkmarks.csv, and the columns that belong to one habit. */
@@ -84,9 +85,11 @@ export function* readLoopEntries(
     options,
   );
   for (const { cells } of rows) {
-    const date = dates.parseDate(cells[dateIndex] ?? '')?.date;
+    const changes = new RowChanges();
+    const date = dates.parseDate(cells[dateIndex] ?? '', changes)?.date;
     const value = parseValue(cells[valueIndex] ?? '');
     const isValid = date && value !== undefined && !habitDateSchema.validate(date).error;
-    yield isValid ? { date, value, hasNote: Boolean(cells[notesIndex]) } : null;
+    const isDateAmbiguous = changes.reasons.length > 0;
+    yield isValid ? { date, value, isDateAmbiguous, hasNote: Boolean(cells[notesIndex]) } : null;
   }
 }

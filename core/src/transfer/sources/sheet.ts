@@ -1,4 +1,4 @@
-import { getOrCreate } from '../../collections';
+import { getOrCreate, sortBy } from '../../collections';
 import { normalizeText } from '../../text';
 import { removeUnstorableCharacters } from '../../validation';
 import { ID_HEADER } from '..';
@@ -19,6 +19,8 @@ export interface Sheet {
 
 /** A column key, or a pattern of column keys. */
 export type ColumnSelector = string | RegExp;
+
+export type CellGetter = (selector: ColumnSelector) => string;
 
 /** Drops case, accents and punctuation: "E-mail 1 - Value" becomes "email1value". */
 export function toColumnKey(label: string): string {
@@ -57,13 +59,14 @@ export class Header {
     this.keys = labels.map(toColumnKey);
   }
 
+  /** Numbered columns ascend, so "E-mail 1" comes first wherever it stands. */
   listIndexes(selector: ColumnSelector): number[] {
-    return getOrCreate(this.indexesBySelector, selector, () =>
-      this.keys.flatMap((key, index) => {
-        const isMatch = typeof selector === 'string' ? key === selector : selector.test(key);
-        return isMatch ? [index] : [];
-      }),
-    );
+    return getOrCreate(this.indexesBySelector, selector, () => {
+      const matches = [...this.keys.entries()].filter(([, key]) =>
+        typeof selector === 'string' ? key === selector : selector.test(key),
+      );
+      return sortBy(matches, ([, key]) => Number(key.replace(/\D/g, ''))).map(([index]) => index);
+    });
   }
 
   hasColumns(...selectors: ColumnSelector[]): boolean {
@@ -78,5 +81,9 @@ export class Header {
   getCell({ cells }: SheetRow, selector: ColumnSelector): string {
     const index = this.listIndexes(selector).find((candidate) => cells[candidate]);
     return index === undefined ? '' : (cells[index] ?? '');
+  }
+
+  createCellGetter(row: SheetRow): CellGetter {
+    return (selector) => this.getCell(row, selector);
   }
 }

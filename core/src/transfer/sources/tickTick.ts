@@ -11,7 +11,7 @@ import {
 import { MAX_TODO_TITLE_LENGTH, type TodoPriority } from '../../todos';
 import { DateReader, type ParsedDate } from './dates';
 import { RowChanges, skipRow, type ParsedRow, type ReadOptions } from './row';
-import { parseBoolean, toSingleLine, type Sheet, type SheetRow } from './sheet';
+import { parseBoolean, toSingleLine, type CellGetter, type Sheet, type SheetRow } from './sheet';
 import {
   acceptRule,
   createTodoRow,
@@ -32,8 +32,6 @@ const DONE_STATUSES = ['1', '2', '-1'];
 const DATE_COLUMN = /^(due|start)date$|^(created|completed)time$/;
 const REMINDER_PATTERN =
   /^(?:TRIGGER:)?(-?)P(?:(\d{1,3})D)?(?:T(?:(\d{1,4})H)?(?:(\d{1,5})M)?(?:\d+S)?)?$/i;
-
-type CellGetter = (column: string) => string;
 
 interface DueTime {
   date: LocalDate;
@@ -120,7 +118,7 @@ export function* readTickTick(
   }
 
   function readTask(row: SheetRow): ParsedRow<TodoDraft> {
-    const getCell: CellGetter = (column) => header.getCell(row, column);
+    const getCell = header.createCellGetter(row);
     const status = normalizeCode(getCell('status'));
     const isDone = DONE_STATUSES.includes(status);
     if (!isDone && !OPEN_STATUSES.includes(status)) {

@@ -52,7 +52,7 @@ export function* readTodoist(
 
   function readTask({ row, section, parentTitle, comments }: Task) {
     const changes = new RowChanges();
-    const getCell = (column: string) => header.getCell(row, column);
+    const getCell = header.createCellGetter(row);
     const labels = [...getCell('content').matchAll(LABEL_PATTERN)].map(([, label]) => label);
     changes.moveToNotes('Section', section);
     changes.moveToNotes('Parent task', parentTitle);

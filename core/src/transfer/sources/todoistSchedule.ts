@@ -43,8 +43,11 @@ function splitClauses(text: string) {
     .replace(EVERY_PATTERN, 'every ')
     .replace(BARE_TIME_PATTERN, ' at $1')
     .split(CLAUSE_PATTERN);
-  const findClause = (keyword: RegExp) =>
-    parts.find((_, index) => index % 2 === 1 && keyword.test(parts[index - 1] ?? ''));
+
+  function findClause(keyword: RegExp) {
+    return parts.find((_, index) => index % 2 === 1 && keyword.test(parts[index - 1] ?? ''));
+  }
+
   return {
     pattern,
     time: findClause(/^(at|@)/i),
@@ -58,7 +61,10 @@ function alignSeries(rrule: string, startDate: LocalDate): Series {
 }
 
 function convertRepeat(repeat: Repeat, startDate: LocalDate): Series {
-  const isRepeatDay = (date: LocalDate) => repeat.weekdays.includes(getWeekday(date));
+  function isRepeatDay(date: LocalDate) {
+    return repeat.weekdays.includes(getWeekday(date));
+  }
+
   const dueDate = listDates(startDate, 7).find(isRepeatDay) ?? startDate;
   const namesItsDays = repeat.frequency === 'daily' || repeat.weekdays.length > 0;
   const dependsOnStart = repeat.interval > 1 || !namesItsDays;

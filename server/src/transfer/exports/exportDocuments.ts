@@ -82,7 +82,10 @@ async function exportPayments(
   { reader, directory, business }: BusinessScope,
   labels: DocumentLabels,
 ) {
-  const getCurrency = (documentId: string) => labels.get(documentId)?.currency ?? business.currency;
+  function getCurrency(documentId: string) {
+    return labels.get(documentId)?.currency ?? business.currency;
+  }
+
   const isInBusiness = eq(payments.businessId, business.id);
   const pages = reader.readPages(syncedPayments, isInBusiness, payments.createdAt);
   await directory.addCsv('payments.csv', pages, {

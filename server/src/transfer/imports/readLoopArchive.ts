@@ -64,7 +64,8 @@ export async function readLoopArchive(
 
   async function findHistorySheet(row: SheetRow, habitIndex: number) {
     const ownFile = filesByPosition.get(parseInt(header.getCell(row, 'position'), 10));
-    if (ownFile) return selectOwnHistory(await parseCheckmarks(ownFile));
+    const ownHistory = ownFile && selectOwnHistory(await parseCheckmarks(ownFile));
+    if (ownHistory && (ownHistory.rows.length > 0 || !combinedFile)) return ownHistory;
     combinedRows ??= combinedFile ? await parseCheckmarks(combinedFile) : [];
     return selectCombinedHistory(combinedRows, habitNames, habitIndex);
   }
