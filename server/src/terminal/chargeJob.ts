@@ -38,10 +38,10 @@ async function sendCharge(
   return rowCount === 1 ? processor.requestCharge(terminal, charge, signal) : { type: 'unknown' };
 }
 
-async function checkCharge(
+export async function checkCharge(
   context: ServerContext,
   charge: CardCharge,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<ChargeResult> {
   const { db } = context;
   const isThisCharge = matchOpenCharge(charge.paymentId);
@@ -57,6 +57,22 @@ async function checkCharge(
       .where(isThisCharge);
   }
   return result.type === 'not_found' && isPastDelivery ? { type: 'not_charged' } : result;
+}
+
+export async function settleIfFinal(
+  context: ServerContext,
+  paymentId: string,
+  result: ChargeResult,
+): Promise<boolean> {
+  switch (result.type) {
+    case 'in_progress':
+    case 'not_found':
+    case 'unknown':
+      return false;
+    default:
+      await runSystemWrite(context, (write) => settleCharge(write, paymentId, result));
+      return true;
+  }
 }
 
 /** The first status request follows at once; later ones slow down while the terminal is silent. */
@@ -78,14 +94,7 @@ export const chargeJob: LeasedJob = {
     const result = charge.lastActiveAt
       ? await checkCharge(context, charge, signal)
       : await sendCharge(context, charge, signal);
-    switch (result.type) {
-      case 'in_progress':
-      case 'not_found':
-      case 'unknown':
-        return getInstant(context, getStatusDelayMs(context, charge));
-      default:
-        await runSystemWrite(context, (write) => settleCharge(write, paymentId, result));
-        return null;
-    }
+    const isSettled = await settleIfFinal(context, paymentId, result);
+    return isSettled ? null : getInstant(context, getStatusDelayMs(context, charge));
   },
 };

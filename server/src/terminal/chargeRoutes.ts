@@ -12,7 +12,7 @@ import { runUserWrite } from '../sync/runWrite';
 import { includesUser } from '../sync/syncedTable';
 import type { UserWrite } from '../sync/write';
 import { readTerminalAddress, requireCardProcessor } from './access';
-import { getIdleMs } from './chargeJob';
+import { checkCharge, getIdleMs, settleIfFinal } from './chargeJob';
 import { settleCharge } from './settleCharge';
 import { cardCharges, type CardCharge } from './tables';
 
@@ -46,6 +46,13 @@ function canResolve(context: ServerContext, charge: CardCharge): boolean {
   return charge.state === 'checking' && getIdleMs(context, charge) > MANUAL_RESOLUTION_DELAY_MS;
 }
 
+/** The terminal may have come back since the last status request, and its answer outranks a person's. */
+async function recheckSilentCharge(context: ServerContext, userId: string, paymentId: string) {
+  const { charge } = await readCharge({ db: context.db, userId }, paymentId);
+  if (!canResolve(context, charge)) return;
+  await settleIfFinal(context, paymentId, await checkCharge(context, charge));
+}
+
 export function addChargeRoutes(router: Router, context: ServerContext): void {
   router.get('/payments/:id/charge', async (request, response) => {
     const { id } = readInput(request, idInputSchema);
@@ -77,9 +84,10 @@ export function addChargeRoutes(router: Router, context: ServerContext): void {
     response.json({});
   });
 
-  router.post('/payments/:id/charge/resolve', (request, response) => {
+  router.post('/payments/:id/charge/resolve', async (request, response) => {
     const { id, isCharged } = readInput(request, resolutionSchema);
-    return respondWithWrite(context, response, async (write) => {
+    await recheckSilentCharge(context, response.locals.userId, id);
+    await respondWithWrite(context, response, async (write) => {
       const charge = await lockCharge(write, id);
       if (!canResolve(context, charge)) {
         throw createConflictError('The card reader is answering, so its result stands.');

@@ -40,7 +40,7 @@ export interface CardProcessor {
   getChargeStatus(
     terminal: TerminalAddress,
     charge: ChargeRequest,
-    signal: AbortSignal,
+    signal?: AbortSignal,
   ): Promise<ChargeResult>;
   /** Can arrive too late, so only the result of the charge says whether it was cancelled. */
   abortCharge(terminal: TerminalAddress, charge: ChargeRequest): Promise<void>;

@@ -176,6 +176,16 @@ test.each([
   expect(await tap.getInvoice()).toMatchObject({ amountPaid });
 });
 
+test("the answer of a terminal that has come back overrides a person's entry", async () => {
+  const tap = await startUnansweredPayment();
+  server.advanceClock(MANUAL_RESOLUTION_DELAY_MS);
+  tap.terminal.isOffline = false;
+
+  await tap.owner.request('POST', `${tap.chargePath}/resolve`, { isCharged: false });
+
+  await tap.waitForCharge({ state: 'approved' });
+});
+
 test('more taps than there are database connections can wait at once', async () => {
   const taps = [];
   for (let index = 0; index < 15; index++) taps.push(await prepareCardPayment(server));
