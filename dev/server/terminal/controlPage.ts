@@ -18,7 +18,7 @@ const renderTerminals = Handlebars.compile(`
   Enrol with any terminal ID.</p>
 {{#each terminals}}
   <h2>{{poiId}}</h2>
-  <form method="post">
+  <form method="post" aria-label="{{poiId}}">
     <input type="hidden" name="poiId" value="{{poiId}}">
     {{#if amounts}}
       <p class="cell">Waiting for a card: {{amounts.RequestedAmount}} {{amounts.Currency}}</p>

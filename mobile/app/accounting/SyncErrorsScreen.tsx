@@ -10,13 +10,14 @@ import { HeaderCard } from '@/components/ui/HeaderCard';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { retrySync, useSyncErrors, type SyncErrorRow } from '@/stores/accounting/connection';
-import { openLink, openScreen, type ScreenProps } from '@/stores/navigation';
+import { openScreen, type ScreenProps } from '@/stores/navigation';
 
 function SyncErrorCard({ id, businessId, recordType, title, message }: SyncErrorRow) {
   const { t } = useTranslation();
 
   function openRecord() {
-    openLink(recordType === 'client' ? `/clients/${id}` : `/documents/${id}`);
+    if (recordType === 'client') openScreen('ClientEditor', { businessId, id });
+    else openScreen('Document', { id });
   }
 
   return (
