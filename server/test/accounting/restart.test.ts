@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
 import { LEASE_DURATION_MS } from '../../src/leasedJobs/worker';
 import { setUpTestServer } from '../support/testServer';
-import { spawnServer, startPeerServer } from '../terminal/serverProcesses';
+import { spawnPeerServer, startPeerServer } from '../terminal/serverProcesses';
 import { createConnectedBusiness } from './support';
 
 // This server has no Xero settings, so only the servers that a test starts run the sync.
 const server = setUpTestServer({ environment: { XERO_CLIENT_ID: '', XERO_CLIENT_SECRET: '' } });
 
 test('a sync whose process is killed mid-request is finished by another, without a duplicate', async () => {
-  const firstServer = await spawnServer(server);
+  const firstServer = await spawnPeerServer(server);
   const business = await createConnectedBusiness(server, firstServer);
   business.organisation.idempotencyLifetimeMs = 0;
   business.organisation.faults.push({ route: 'PUT /Payments', type: 'neverReply' });

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { LEASE_DURATION_MS } from '../../src/leasedJobs/worker';
 import { setUpTestServer } from '../support/testServer';
-import { spawnServer, startPeerServer } from './serverProcesses';
+import { spawnPeerServer, startPeerServer } from './serverProcesses';
 import { prepareCardPayment } from './support';
 
 // This server has no card processor, so only the servers that a test starts run the charges.
@@ -10,7 +10,7 @@ const server = setUpTestServer({ environment: { CARD_TERMINAL_URL: '' } });
 test.each(['SIGKILL', 'SIGTERM'] as const)(
   'after %s during a tap, another server checks the payment and does not charge again',
   async (signal) => {
-    const firstServer = await spawnServer(server);
+    const firstServer = await spawnPeerServer(server);
     const tap = await prepareCardPayment(server, firstServer);
     await tap.startPayment();
 

@@ -1,16 +1,14 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { expect, onTestFinished } from 'vitest';
-import { ApiClient } from '../../../dev/server/apiClient';
+import { onTestFinished } from 'vitest';
 import type { ScratchServer } from '../../../dev/server/scratchServer';
 import { findFreePort, LOOPBACK_HOST } from '../../../dev/server/standIn';
 import { createAdapters } from '../../src/adapters';
 import { features } from '../../src/features';
 import { startServer } from '../../src/server';
 import { readSettings } from '../../src/settings';
+import { spawnServer } from '../support/serverProcess';
 
 /** Settings for another server on the same database and stand-ins as `server`. */
 async function createEnvironment({ context: { settings }, standIns }: ScratchServer) {
@@ -31,22 +29,8 @@ async function createEnvironment({ context: { settings }, standIns }: ScratchSer
 }
 
 /** Runs the release entry in a child process, which a test can kill. */
-export async function spawnServer(server: ScratchServer) {
-  const env = await createEnvironment(server);
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
-    env,
-    stdio: 'inherit',
-  });
-  const exited = once(child, 'exit');
-
-  async function kill(signal: NodeJS.Signals) {
-    child.kill(signal);
-    await exited;
-  }
-  onTestFinished(() => kill('SIGKILL'));
-  const client = new ApiClient(env.PUBLIC_URL);
-  await expect.poll(() => client.call('GET', '/health'), { timeout: 45_000 }).toBeDefined();
-  return { url: env.PUBLIC_URL, kill };
+export async function spawnPeerServer(server: ScratchServer) {
+  return spawnServer(['--import', 'tsx', 'server/src/main.ts'], await createEnvironment(server));
 }
 
 /** Starts another server in this process, with its clock `clockOffsetMs` ahead. */
