@@ -134,3 +134,23 @@ test("hand-over: the first to answer gets the alerts, and the sender's are cance
   await pollAlerts(adaPhone).toEqual(adaAlerts);
   await pollAlerts(benPhone).toEqual([]);
 });
+
+test('a card sent from the composer can be declined, then joined, then left', async ({
+  openPhone,
+  stack,
+}) => {
+  const { ada, adaPhone, benPhone } = await openFamilyPhones(openPhone, stack);
+  await addEvent(ada);
+  await openChat(adaPhone, 'Family');
+  await openChat(benPhone, 'Family');
+  await tapButtons(adaPhone, 'Attach', 'Send an invite card', /^Swimming/, 'Open');
+
+  await benPhone.tapButton('Decline');
+  await expect(adaPhone.page.getByRole('group', { name: 'Ben: Declined' })).toBeVisible();
+  await benPhone.tapButton('Join');
+  await pollAlerts(benPhone).toEqual(['reminder 15:05']);
+  await tapButtons(benPhone, 'Open', 'More', 'Leave event', 'Leave');
+
+  await expect(benPhone.getText('You declined')).toBeVisible();
+  await pollAlerts(benPhone).toEqual([]);
+});
