@@ -1,6 +1,7 @@
 import type { Membership } from '@daycomb/core/business';
 import { assertPlanFeature, getActivePlan } from '@daycomb/core/plans';
 import { t } from 'i18next';
+import { createBusySharingMenuItem } from '../day/busyTimes';
 import { showMenu, type MenuItem } from '../dialog';
 import { openScreen } from '../navigation';
 import { getRecords, getUser } from '../records';
@@ -40,6 +41,7 @@ export function showBusinessMenu({ business, role, isAdmin }: Membership): Promi
       label: t('business.home.integrations'),
       onPress: () => openScreen('Integrations', { businessId }),
     },
+    role !== 'owner' && createBusySharingMenuItem(business),
     ...switchItems,
     { icon: 'plus', label: t('business.home.setUpAnother'), onPress: openNewBusinessEditor },
     role !== 'owner' && {

@@ -41,12 +41,12 @@ export function useBusinessToday(businessId: string): LocalDate {
 }
 
 /** Earliest due date first. */
+export function listUnpaidInvoices(records: RecordReader, businessId: string): BusinessDocument[] {
+  return sortBy(records.listByIndex(unpaidByBusiness, businessId), ({ dueDate }) => dueDate ?? '');
+}
+
 export function useUnpaidInvoices(businessId: string): BusinessDocument[] {
   return useRecords(
-    useCallback(
-      (records) =>
-        sortBy(records.listByIndex(unpaidByBusiness, businessId), ({ dueDate }) => dueDate ?? ''),
-      [businessId],
-    ),
+    useCallback((records) => listUnpaidInvoices(records, businessId), [businessId]),
   );
 }

@@ -10,12 +10,16 @@ export function formatTravelTime(travelMinutes: number, mode: TravelMode): strin
   return t(`travel.duration.${mode}`, { duration: getFormatter().formatDuration(travelMinutes) });
 }
 
+export function getLeaveAlertKey(trip: CalendarEntry): string {
+  return `${trip.key} leave`;
+}
+
 function planTripAlerts(trip: CalendarEntry): Reminder[] {
   const estimate = getEstimate(trip);
   if (!trip.travelAlert || !estimate?.alertAt || estimate.travelMinutes === null) return [];
   return [
     {
-      key: `${trip.key} leave`,
+      key: getLeaveAlertKey(trip),
       kind: 'leave_now',
       fireAt: estimate.alertAt,
       title: t('travel.alerts.title', { title: trip.title }),

@@ -57,7 +57,7 @@ export function JobEditorScreen({ route }: ScreenProps<'JobEditor'>) {
       title={t(id ? 'business.jobs.editTitle' : 'business.home.add.jobs')}
       onSave={saveJob}
     >
-      <JobDayCard form={form} jobId={id} />
+      <JobDayCard form={form} businessId={businessId} jobId={id} />
       <Field
         form={form}
         name="title"

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/components/common/Text';
+import { PackUpRow } from '@/components/day/PackUpRow';
 import { formatElapsedTime, formatTimerStart } from '@/stores/business/format';
 import { stopJobTimer, useSecondClock } from '@/stores/business/timer';
 import { useClock } from '@/stores/clock';
@@ -29,6 +30,7 @@ export function RunningTimer({ entry, children }: Props) {
       caption={t('business.timer.startedAt', { time: formatTimerStart(entry, today) })}
       reading={<ElapsedTime entry={entry} />}
       action={{ label: t('business.timer.stop'), onPress: () => stopJobTimer(entry.id) }}
+      footer={<PackUpRow timeEntryId={entry.id} />}
     >
       {children}
     </TimerCard>

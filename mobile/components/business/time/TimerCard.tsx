@@ -20,11 +20,12 @@ type Props = {
   /** The large figure under the caption. */
   reading: ReactNode;
   action: { label: string; onPress(): unknown };
+  footer?: ReactNode;
   children?: ReactNode;
 };
 
 /** A reading beside its action, above the user's time today on a 24-hour strip. */
-export function TimerCard({ jobId, caption, reading, action, children }: Props) {
+export function TimerCard({ jobId, caption, reading, action, footer, children }: Props) {
   const { t } = useTranslation();
   const { now, today } = useClock();
   const { zone } = useLocale();
@@ -56,6 +57,7 @@ export function TimerCard({ jobId, caption, reading, action, children }: Props) 
         <Button variant="primary" {...action} style={styles.half} />
       </Row>
       <DayStrip date={today} ranges={ranges} />
+      {footer}
     </Card>
   );
 }
