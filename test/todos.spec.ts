@@ -160,7 +160,7 @@ test('the editor takes initial values from its route and links to their source',
   await expect.poll(() => user.listRecords(todoKind)).toMatchObject([values]);
 
   await phone.tapButton('Edit Book a table');
-  await phone.tapButton('Open where this came from');
+  await phone.tapButton('Open the message');
 
   await expect(phone.getButton('Delete account')).toBeVisible();
 });

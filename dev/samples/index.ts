@@ -8,6 +8,7 @@ import { seedChat } from './chat';
 import { seedDocuments } from './documents';
 import { seedLists } from './lists';
 import type { SampleAccounts } from './sampleAccounts';
+import { seedSharing } from './sharing';
 
 /** Fills the test logins through the public API, unless an earlier call has done so. */
 export async function seedSampleAccounts(context: ServerContext, zone: string): Promise<void> {
@@ -23,7 +24,14 @@ export async function seedSampleAccounts(context: ServerContext, zone: string): 
     zone,
     now: context.adapters.clock.now().toISOString(),
   };
-  for (const seed of [seedCalendar, seedLists, seedChat, seedBusiness, seedDocuments]) {
+  for (const seed of [
+    seedCalendar,
+    seedLists,
+    seedChat,
+    seedSharing,
+    seedBusiness,
+    seedDocuments,
+  ]) {
     await seed(accounts);
   }
 }

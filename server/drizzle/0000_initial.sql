@@ -234,6 +234,7 @@ CREATE TABLE "events" (
 	"reminders" jsonb NOT NULL,
 	"notes" text,
 	"rrule" text,
+	"source_link" text,
 	"extra_starts" jsonb NOT NULL,
 	"exceptions" jsonb NOT NULL,
 	"first_date" date NOT NULL,

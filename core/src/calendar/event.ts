@@ -60,6 +60,8 @@ export interface CalendarEvent extends EventFields {
   /** Local starts in addition to the rule's (RDATE). */
   extraStarts: LocalDateTime[];
   exceptions: EventExceptions;
+  /** The in-app path of the message that the event was made from. */
+  sourceLink: string | null;
   /**
    * Bounds of all occurrences, exact to a day in any zone; `lastDate` is null for an endless series.
    * They are computed on each write, so that listing a range expands only the rules that reach it.

@@ -11,7 +11,7 @@ import {
 } from '../records';
 import { localizeRule } from '../recurrence';
 import type { Instant, LocalDateTime } from '../time';
-import { idInputSchema, idSchema } from '../validation';
+import { idInputSchema, idSchema, sourceLinkSchema } from '../validation';
 import { findCategoryOrDefault } from './category';
 import { eventKind, type CalendarEvent, type EventFields } from './event';
 import { assertCanAddToCalendar, requireEditableEvent } from './eventPermissions';
@@ -72,17 +72,17 @@ function replaceEvent(event: CalendarEvent, draft: EventDraft | null, now: Insta
   return updateRecord(eventKind, event.id, getChangedFields(event, completeEvent(draft, now)));
 }
 
-export type CreateEventInput = Partial<EventFields> &
+export type CreateEventInput = Partial<EventFields & Pick<CalendarEvent, 'sourceLink'>> &
   Pick<CalendarEvent, 'id' | 'title' | 'start' | 'end'>;
 
 export const createEvent = defineCommand<CreateEventInput>({
   method: 'POST',
   path: '/events',
-  schema: Joi.object({ id: idSchema, ...eventFieldSchemas }).fork(
+  schema: Joi.object({ id: idSchema, sourceLink: sourceLinkSchema, ...eventFieldSchemas }).fork(
     ['id', 'title', 'start', 'end'],
     (schema) => schema.required(),
   ),
-  getChanges({ id, title, start, end, categoryId, ...input }, context) {
+  getChanges({ id, title, start, end, categoryId, sourceLink = null, ...input }, context) {
     assertCanAddToCalendar(context, input.calendarId);
     const fields = { ...EVENT_DEFAULTS, ...resolveFields(input, context), title, start, end };
     const draft: EventDraft = {
@@ -94,6 +94,7 @@ export const createEvent = defineCommand<CreateEventInput>({
       rrule: fields.rrule && localizeRule(fields.rrule, fields.timeZone),
       extraStarts: [],
       exceptions: {},
+      sourceLink,
       updatedAt: context.now,
     };
     return [createRecord(eventKind, completeEvent(draft, context.now))];

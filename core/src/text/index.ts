@@ -21,28 +21,48 @@ export function normalizeText(text: string): string {
     .replace(ACCENTS_AND_SPECIAL_LETTERS, (character) => BASE_LETTERS[character] ?? '');
 }
 
-/**
- * Returns a search for the items that contain every word of a query, in order; failing that, for
- * its fuzzy matches. The items' text is normalised once, at the first query.
- */
+/** An item with its normalised text. */
+export interface SearchCandidate<Item> {
+  item: Item;
+  text: string;
+}
+
+export function splitQuery(query: string): string[] {
+  return normalizeText(query).split(/\s+/).filter(Boolean);
+}
+
+/** The candidates that contain every one of `words`, in their original order. */
+export function findExactMatches<Item>(
+  candidates: SearchCandidate<Item>[],
+  words: string[],
+): Item[] {
+  return candidates
+    .filter(({ text }) => words.every((word) => text.includes(word)))
+    .map(({ item }) => item);
+}
+
+/** The candidates that contain the letters of `words` in order, best match first. */
+export function findFuzzyMatches<Item>(
+  candidates: SearchCandidate<Item>[],
+  words: string[],
+): Item[] {
+  const search = new FuzzySearch(candidates, ['text'], { sort: true, caseSensitive: true });
+  return search.search(words.join('')).map(({ item }) => item);
+}
+
+/** Returns a search that falls back to fuzzy matches. Text is normalised once, at the first query. */
 export function createSearch<Item>(
   items: readonly Item[],
   getText: (item: Item) => string,
 ): (query: string) => readonly Item[] {
-  let candidates: { item: Item; text: string }[] | undefined;
+  let candidates: SearchCandidate<Item>[] | undefined;
   return (query) => {
-    const words = normalizeText(query).split(/\s+/).filter(Boolean);
+    const words = splitQuery(query);
     if (words.length === 0) return items;
 
     candidates ??= items.map((item) => ({ item, text: normalizeText(getText(item)) }));
-    const exactMatches = candidates.filter(({ text }) =>
-      words.every((word) => text.includes(word)),
-    );
-    const matches =
-      exactMatches.length > 0
-        ? exactMatches
-        : new FuzzySearch(candidates, ['text'], { sort: true }).search(words.join(''));
-    return matches.map(({ item }) => item);
+    const exactMatches = findExactMatches(candidates, words);
+    return exactMatches.length > 0 ? exactMatches : findFuzzyMatches(candidates, words);
   };
 }
 

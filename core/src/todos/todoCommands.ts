@@ -16,6 +16,7 @@ import {
   idInputSchema,
   idSchema,
   instantSchema,
+  sourceLinkSchema,
   textSchema,
   timeSchema,
 } from '../validation';
@@ -48,11 +49,7 @@ export const todoFieldSchemas = {
   dueDate: todoDateSchema.allow(null).label('Due date'),
   reminderTime: timeSchema.allow(null).label('Reminder'),
   rrule: rruleSchema.allow(null),
-  sourceLink: textSchema
-    .max(500)
-    .pattern(/^\/\w\S*$/)
-    .message('{#label} must be an in-app path such as /settings')
-    .allow(null),
+  sourceLink: sourceLinkSchema,
 };
 
 function assertDueDateIfNeeded({ dueDate, reminderTime, rrule }: TodoFields): void {

@@ -56,3 +56,10 @@ export const emailSchema = textSchema
   .max(254)
   .email({ tlds: false })
   .message('{#label} must be an address such as name@example.com');
+
+/** The in-app path of what a record was made from, such as a chat message. */
+export const sourceLinkSchema = textSchema
+  .max(500)
+  .pattern(/^\/\w\S*$/)
+  .message('{#label} must be an in-app path such as /settings')
+  .allow(null);

@@ -12,9 +12,9 @@ import { runCommand } from '@/stores/records';
 import { createId } from '@/stores/runtime';
 import { saveInvitees } from '@/stores/sharing/participants';
 
-function saveNewEvent(values: EventFormValues) {
+function saveNewEvent(values: EventFormValues, sourceLink?: string) {
   const id = createId();
-  runCommand(createEvent, { id, ...convertToEventFields(values) });
+  runCommand(createEvent, { id, sourceLink, ...convertToEventFields(values) });
   saveInvitees(id, [], values.invitees);
   goBack();
 }
@@ -27,7 +27,7 @@ export function NewEventScreen({ route }: ScreenProps<'NewEvent'>) {
       isOwnEvent
       title={t('calendar.event.new')}
       initialValues={initialValues}
-      onSave={saveNewEvent}
+      onSave={(values) => saveNewEvent(values, route.params?.sourceLink)}
     />
   );
 }

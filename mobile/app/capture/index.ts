@@ -1,3 +1,18 @@
+import { resetQuickAdd } from '@/stores/capture/quickAdd';
 import type { AppFeature } from '@/stores/feature';
+import { ChooseJobScreen } from './ChooseJobScreen';
+import { SearchScreen } from './SearchScreen';
 
-export const captureFeature: AppFeature = {};
+declare module '@/stores/navigation' {
+  interface ScreenParams {
+    Search: undefined;
+  }
+}
+
+export const captureFeature: AppFeature = {
+  screens: {
+    Search: { Component: SearchScreen },
+    ChooseJobForPhoto: { Component: ChooseJobScreen },
+  },
+  onSessionStart: () => resetQuickAdd,
+};

@@ -1,6 +1,7 @@
 import { getWeekday } from '@daycomb/core/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { QuickAddSheet } from '@/components/capture/QuickAddSheet';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Column, Row } from '@/components/common/Layout';
@@ -8,24 +9,15 @@ import { Text } from '@/components/common/Text';
 import { OrderedComponents } from '@/components/ui/OrderedComponents';
 import { Screen } from '@/components/ui/Screen';
 import { BAR_HEIGHT } from '@/constants/theme';
+import { updateQuickAdd } from '@/stores/capture/quickAdd';
 import { useClock } from '@/stores/clock';
-import { showMenu } from '@/stores/dialog';
 import { useFormatter } from '@/stores/format';
 import { openScreen } from '@/stores/navigation';
-import { getFeatures } from '@/stores/runtime';
 
 export function TodayScreen() {
   const { t } = useTranslation();
   const { formatDate, formatWeekday } = useFormatter();
   const today = useClock((clock) => clock.today);
-
-  function showCreateMenu() {
-    const actions = getFeatures().flatMap((feature) => feature.createActions ?? []);
-    return showMenu(
-      t('today.addTitle'),
-      actions.map(({ labelKey, ...action }) => ({ ...action, label: t(labelKey) })),
-    );
-  }
 
   const footer = (
     <Row align="stretch" style={styles.footer}>
@@ -34,7 +26,7 @@ export function TodayScreen() {
         variant="primary"
         icon="plus"
         label={t('today.add')}
-        onPress={showCreateMenu}
+        onPress={() => updateQuickAdd({ isOpen: true })}
         style={styles.add}
       />
     </Row>
@@ -53,6 +45,12 @@ export function TodayScreen() {
           </Column>
           <IconButton
             isCompact
+            icon="search"
+            label={t('common.search')}
+            onPress={() => openScreen('Search')}
+          />
+          <IconButton
+            isCompact
             icon="settings"
             label={t('today.settings')}
             onPress={() => openScreen('Settings')}
@@ -61,6 +59,7 @@ export function TodayScreen() {
         <OrderedComponents select={(feature) => feature.todayOverview} />
       </Card>
       <OrderedComponents select={(feature) => feature.todayCards} />
+      <QuickAddSheet />
     </Screen>
   );
 }

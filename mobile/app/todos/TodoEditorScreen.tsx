@@ -20,9 +20,9 @@ import { submitForm } from '@/components/forms/submitForm';
 import { TextRow } from '@/components/forms/TextRow';
 import { TodoScheduleFields } from '@/components/todos/TodoScheduleFields';
 import { HeaderCard } from '@/components/ui/HeaderCard';
-import { ListRow } from '@/components/ui/ListRow';
+import { SourceLinkRow } from '@/components/capture/SourceLinkRow';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
-import { goBack, openLink, type ScreenProps } from '@/stores/navigation';
+import { goBack, type ScreenProps } from '@/stores/navigation';
 import { getRecords, runCommand, useRecord, useRecords } from '@/stores/records';
 import { addTodo, deleteTodoWithUndo, toggleTodoDone } from '@/stores/todos/actions';
 
@@ -52,7 +52,6 @@ function TodoForm({ todo, source }: Props) {
   const lists = useRecords(listTodoLists);
   const [initialValues] = useState(() => getInitialValues(source, lists));
   const form = useForm({ defaultValues: initialValues });
-  const { sourceLink } = initialValues;
 
   function saveTodo(values: TodoFields) {
     if (todo) runCommand(updateTodo, { id: todo.id, ...getChangedFields(initialValues, values) });
@@ -88,13 +87,7 @@ function TodoForm({ todo, source }: Props) {
   return (
     <FormScreen form={form} title={title} onSave={saveTodo} actions={actions}>
       <HeaderCard grows title={todo?.title ?? title} />
-      {sourceLink !== null && (
-        <ListRow
-          icon="link"
-          title={t('lists.todos.openSource')}
-          onPress={() => openLink(sourceLink)}
-        />
-      )}
+      <SourceLinkRow sourceLink={initialValues.sourceLink} />
       <Field
         form={form}
         name="title"

@@ -21,6 +21,8 @@ import { BottomBar } from '../ui/BottomBar';
 import { ListRow } from '../ui/ListRow';
 import { MissingRecordScreen } from '../ui/MissingRecordScreen';
 import { Screen } from '../ui/Screen';
+import { getSession } from '@/stores/session';
+import { SourceLinkRow } from '../capture/SourceLinkRow';
 import { EntryDetails } from './EntryDetails';
 
 function EventBar({ selected }: { selected: SelectedEvent }) {
@@ -58,6 +60,7 @@ function SelectedEventDetail({ selected }: { selected: SelectedEvent }) {
       <EntryDetails entry={entry} occurrence={occurrence}>
         {handover && <HandoverRow handover={handover} />}
         <AttendeesCard event={event} />
+        {event.ownerId === getSession().userId && <SourceLinkRow sourceLink={event.sourceLink} />}
         {calendar && (
           <ListRow
             icon="calendar"

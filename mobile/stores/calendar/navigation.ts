@@ -17,6 +17,7 @@ export interface NewEventParams {
   time?: string;
   /** Initial values, for a duplicate or an event made from text. */
   fields?: Partial<EventFields>;
+  sourceLink?: string;
 }
 
 declare module '@/stores/navigation' {

@@ -1,5 +1,6 @@
 import type { Message, MessageEdit, NewMessage } from '@daycomb/core/chat';
 import { t } from 'i18next';
+import { listRecordActions } from '../capture/messageRecords';
 import { confirmDeletion, type MenuItem } from '../dialog';
 import { copyText } from '../feedback';
 import { discardUpload, retryUpload } from '../media/uploads';
@@ -55,6 +56,7 @@ export function listMessageActions(message: DisplayedMessage): MenuItem[] {
         label: t('common.edit'),
         onPress: () => updateDraft(conversationId, { edit: { messageId: id, text: body ?? '' } }),
       },
+    ...(isSent ? listRecordActions(message) : []),
     isOwn && {
       icon: 'trash',
       label: t('common.delete'),

@@ -56,6 +56,7 @@ export const events = pgTable(
     reminders: jsonb().$type<number[]>().notNull(),
     notes: text(),
     rrule: text(),
+    sourceLink: text(),
     extraStarts: jsonb().$type<string[]>().notNull(),
     exceptions: jsonb().$type<EventExceptions>().notNull(),
     firstDate: date().notNull(),

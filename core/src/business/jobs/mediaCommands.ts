@@ -1,7 +1,13 @@
 import Joi from 'joi';
 import { createConflictError } from '../../errors';
 import { createRecord, defineCommand, deleteRecord, requireRecord } from '../../records';
-import { idInputSchema, idSchema, instantSchema, textSchema } from '../../validation';
+import {
+  idInputSchema,
+  idSchema,
+  instantSchema,
+  sourceLinkSchema,
+  textSchema,
+} from '../../validation';
 import { assertAuthorOrAdmin, assertJobWritable, requireChildCapacity } from './jobAccess';
 import {
   getSignatureId,
@@ -29,11 +35,7 @@ export const createJobPhoto = defineCommand<NewJobPhoto>({
     jobId: idSchema.required(),
     storageKey: idSchema.required(),
     takenAt: instantSchema,
-    sourceLink: textSchema
-      .max(300)
-      .pattern(/^\/\w/)
-      .message('{#label} must be an in-app path')
-      .allow(null),
+    sourceLink: sourceLinkSchema,
   }),
   getChanges(input, context) {
     assertJobWritable(context, input.jobId);

@@ -1,6 +1,7 @@
 import {
   alignDateToRule,
   convertRepeatToRule,
+  findRepeatPhrase,
   createRepeat,
   findNextRuleStart,
   setRuleUntil,
@@ -15,7 +16,6 @@ import {
   toLocalTime,
   type LocalDate,
 } from '../../time';
-import { findRepeatPhrase } from '../repeatPhrases';
 import type { DateReader } from './dates';
 import type { ReadOptions, RowChanges } from './row';
 import { acceptRule, NO_SCHEDULE, type TodoSchedule } from './todoDraft';

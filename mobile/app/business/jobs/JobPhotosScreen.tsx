@@ -55,7 +55,7 @@ function JobPhotoViewer({ job, photos, photo, onSelect }: Props) {
       { icon: 'share', label: t('business.photos.share'), onPress: () => shareMedia(storageKey) },
       sourceLink !== null && {
         icon: 'link',
-        label: t('business.photos.openSource'),
+        label: t('capture.message.open'),
         onPress: () => openLink(sourceLink),
       },
       (isAdmin || authorId === getSession().userId) && {

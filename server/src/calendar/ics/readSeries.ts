@@ -104,6 +104,7 @@ export function readSeries(
     calendarId: null,
     rrule,
     extraStarts: [],
+    sourceLink: null,
     exceptions: {},
     ...identity,
     ...fields,

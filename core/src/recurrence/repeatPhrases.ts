@@ -1,4 +1,4 @@
-import { createRepeat, type Repeat, type RepeatFrequency } from '../../recurrence';
+import { createRepeat, type Repeat, type RepeatFrequency } from './repeat';
 
 const WEEKDAY_PREFIXES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const WEEKDAY = '(?:sun|mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?)(?:day)?s?';

@@ -1,0 +1,3 @@
+export * from './parseSchedule';
+export * from './searchIndex';
+export * from './scheduleFields';
