@@ -11,6 +11,8 @@ export interface FeedChange {
 }
 
 export interface FeedPage {
+  /** Changes when the database is restored from a backup. A cursor is valid only in its epoch. */
+  epoch: string;
   cursor: number;
   more: boolean;
   changes: FeedChange[];

@@ -10,6 +10,7 @@ import {
   sendTextAs,
 } from '../../../server/test/chat/support';
 import { setUpTestServer } from '../../../server/test/support/testServer';
+import { startNewEpoch, takeSnapshot } from '../support/backup';
 import { createMemoryStorage } from '../support/memoryStorage';
 
 const POLL_OPTIONS = { timeout: 10_000 };
@@ -146,4 +147,19 @@ test("removal from a group removes its messages from the device's storage", asyn
 
   await admin.call('DELETE', `/conversations/${groupId}/members/${first.id}`);
   await expect.poll(() => timelines.listStoredMessages(), POLL_OPTIONS).toEqual([]);
+});
+
+test('after a restore from a backup, a message that reuses a seq replaces the lost one', async () => {
+  const { recipient, conversationId, senderSocket } = await createContactPair(server);
+  const restoreSnapshot = await takeSnapshot(server);
+  await senderSocket.sendText(conversationId, 'Lost');
+  const device = await openSyncedDevice(recipient);
+  device.kill();
+  await restoreSnapshot();
+  await startNewEpoch(server);
+  await senderSocket.sendText(conversationId, 'New');
+
+  const restartedDevice = await openSyncedDevice(recipient, device.storage);
+
+  await restartedDevice.pollBodies(conversationId).toEqual(['Hello', 'New']);
 });

@@ -29,6 +29,8 @@ import { Timelines } from './timelines';
 
 /** This many of the most recent conversations are readable offline without having been opened. */
 const PREFETCHED_CONVERSATION_COUNT = 20;
+/** Holds the feed epoch of the stored messages. */
+const EPOCH_KEY = 'chat/epoch';
 
 type ChatEngineOptions = SummaryListeners & Pick<DeviceServices, 'clock' | 'createId'>;
 
@@ -59,6 +61,7 @@ export class ChatEngine {
     const { socket, sync } = this.session;
     const { onError } = this.options;
     let accessSignature = getAccessSignature(sync.records.reader);
+    let { epoch } = sync;
 
     this.registerSenders();
     return combineUnsubscribes([
@@ -77,7 +80,9 @@ export class ChatEngine {
         if (status !== 'idle') return;
         const previousSignature = accessSignature;
         accessSignature = getAccessSignature(sync.records.reader);
-        if (accessSignature !== previousSignature) this.refresh().catch(onError);
+        const isStale = accessSignature !== previousSignature || epoch !== sync.epoch;
+        epoch = sync.epoch;
+        if (isStale) this.refresh().catch(onError);
       }),
     ]);
   }
@@ -126,7 +131,23 @@ export class ChatEngine {
     else await this.timelines.receiveRead(frame);
   }
 
+  /** A server restored from a backup issues `seq` and `rev` values again, for other content. */
+  private async removeMessagesOfOldEpoch(): Promise<void> {
+    const { storage, sync } = this.session;
+    const { epoch } = sync;
+    const storedEpoch = await storage.readJson<string>(EPOCH_KEY);
+    if (!epoch || epoch === storedEpoch) return;
+
+    if (storedEpoch) {
+      await this.summaries.loaded;
+      for (const id of await this.timelines.listStoredIds()) await this.timelines.remove(id);
+      for (const id of this.summaries.all.keys()) await this.summaries.remove(id);
+    }
+    await storage.writeJson(EPOCH_KEY, epoch).catch(this.options.onError);
+  }
+
   private async fetchUpdates(): Promise<void> {
+    await this.removeMessagesOfOldEpoch();
     const listedIds = await this.summaries.fetchAll();
     const records = this.session.sync.records.reader;
     for (const id of this.summaries.all.keys()) {

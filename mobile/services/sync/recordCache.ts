@@ -18,6 +18,8 @@ export interface BucketAddress {
 
 export interface CacheManifest {
   version: number;
+  /** Undefined before the first pull. */
+  epoch?: string;
   cursor: number;
   buckets: BucketAddress[];
 }
@@ -83,8 +85,15 @@ export class RecordCache {
     }
   }
 
+  /** The changes that remove every cached record. */
+  listRemovals(): FeedChange[] {
+    return [...this.bucketsByKey.values()].flatMap(({ address: { kind }, records }) =>
+      [...records.keys()].map((id) => ({ kind, id, record: null })),
+    );
+  }
+
   /** Writes the cursor last: after an interruption, the next pull repeats the unsaved changes. */
-  async save(cursor: number): Promise<void> {
+  async save(epoch: string, cursor: number): Promise<void> {
     const emptyKeys: string[] = [];
     for (const bucket of this.dirtyBuckets) {
       const key = getBucketKey(bucket.address);
@@ -97,7 +106,7 @@ export class RecordCache {
       this.dirtyBuckets.delete(bucket);
     }
     const buckets = [...this.bucketsByKey.values()].map(({ address }) => address);
-    await this.storage.writeJson(MANIFEST_KEY, { version: CACHE_VERSION, cursor, buckets });
+    await this.storage.writeJson(MANIFEST_KEY, { version: CACHE_VERSION, epoch, cursor, buckets });
     await this.storage.remove(emptyKeys);
   }
 

@@ -24,6 +24,7 @@ import {
   DEFAULT_COMMAND_LANE,
   type CommandPayload,
 } from './commands';
+import { fetchFeedPage, recoverFromRestore } from './feedPages';
 import { LocalRecords } from './localRecords';
 import { Outbox } from './outbox';
 import type { OutboxEntry } from './outboxEntry';
@@ -54,9 +55,11 @@ export class SyncEngine {
   futureLoaded: Promise<void> = Promise.resolve();
   /** Resolves once the whole cache is in `records`. */
   fullyLoaded: Promise<void> = Promise.resolve();
+  /** The feed epoch of the confirmed records. Undefined before the first pull. */
+  epoch?: string;
   private readonly cache: RecordCache;
   private cursor = 0;
-  private savedCursor = 0;
+  private savedCursor?: number;
   /** The cursor at the end of the last complete pull: every write up to it is in the records. */
   private confirmedPosition = 0;
   private overlaidCount = 0;
@@ -76,10 +79,11 @@ export class SyncEngine {
 
   /** Resolves once the first screen can be drawn. `user` stands in until the first pull. */
   async load(user?: User): Promise<void> {
-    const [{ cursor, buckets }] = await Promise.all([
+    const [{ epoch, cursor, buckets }] = await Promise.all([
       this.cache.readManifest(),
       this.outbox.load(),
     ]);
+    this.epoch = epoch;
     this.cursor = this.savedCursor = this.confirmedPosition = cursor;
 
     const today = this.options.clock.now().toISOString().slice(0, 10);
@@ -144,8 +148,8 @@ export class SyncEngine {
     }
   }
 
-  private isConfirmed({ feedPosition }: OutboxEntry): boolean {
-    return feedPosition !== undefined && feedPosition <= this.confirmedPosition;
+  private isConfirmed({ status, feedPosition = Infinity }: OutboxEntry): boolean {
+    return status === 'accepted' && feedPosition <= this.confirmedPosition;
   }
 
   private listPendingCommands(): OutboxEntry<CommandPayload>[] {
@@ -209,9 +213,17 @@ export class SyncEngine {
     }
   }
 
+  private async fetchNextPage(): Promise<FeedPage> {
+    const page = await fetchFeedPage(this.options.api, this.cursor);
+    if (!this.epoch || page.epoch === this.epoch) return page;
+    this.savedCursor = undefined;
+    this.confirmedPosition = 0;
+    return recoverFromRestore(this.options.api, this.outbox, this.cache);
+  }
+
   private async pullPages(): Promise<void> {
     for (let pageCount = 1, more = true; more; pageCount++) {
-      const page = await this.options.api.get<FeedPage>('/sync', { cursor: String(this.cursor) });
+      const page = await this.fetchNextPage();
       // The page may already hold a write whose response is late or was lost. Its feed position
       // must be known first, or a relative change such as a habit's tick would count twice.
       if (page.changes.length > 0) this.outbox.skipBackoff();
@@ -219,12 +231,13 @@ export class SyncEngine {
       if (this.isStopped) return;
 
       more = page.more;
+      this.epoch = page.epoch;
       this.cursor = page.cursor;
       if (!more) this.confirmedPosition = page.cursor;
       this.cache.apply(page.changes);
       this.rebase(page.changes);
       if (this.cursor !== this.savedCursor && (!more || pageCount % PAGES_PER_SAVE === 0)) {
-        await this.cache.save(this.cursor);
+        await this.cache.save(page.epoch, this.cursor);
         this.savedCursor = this.cursor;
       }
     }

@@ -3,7 +3,7 @@ import type { SessionTokens } from '@daycomb/core/accounts';
 import { Refusal } from '@daycomb/core/errors';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
-import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import { memoizePerServer, type ServerContext } from '../context';
 import type { Queryable } from '../db/connect';
@@ -79,7 +79,8 @@ export async function endSessions(db: Queryable, where: SQL): Promise<void> {
 
 /**
  * Token n is exchanged for token n + 1. It stays valid until n + 1 is used, so a lost response is
- * harmless. Any older token has been copied, and ends the session.
+ * harmless. Any older token has been copied, and ends the session. A newer one is accepted, because
+ * it was signed before the database was restored from a backup.
  */
 export async function refreshSession(
   context: ServerContext,
@@ -97,7 +98,7 @@ export async function refreshSession(
     .where(
       and(
         eq(sessions.id, sessionId),
-        inArray(sessions.generation, [generation, generation + 1]),
+        lte(sessions.generation, generation + 1),
         gt(sessions.expiresAt, context.adapters.clock.now().toISOString()),
       ),
     )

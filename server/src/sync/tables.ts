@@ -23,6 +23,8 @@ export const feedEntries = pgTable(
 export const feedCounters = pgTable('feed_counters', {
   userId: parentId(() => users.id).primaryKey(),
   position: bigint({ mode: 'number' }).notNull(),
+  /** Setting a new value makes the user's devices replace their caches. */
+  epoch: uuid().notNull().defaultRandom(),
 });
 
 export const idempotencyKeys = pgTable(
