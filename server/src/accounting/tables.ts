@@ -21,15 +21,19 @@ export const accountingGrants = pgTable('accounting_grants', {
 });
 
 /** An OAuth flow. Its id is the `state` parameter. */
-export const accountingAuthorizations = pgTable('accounting_authorizations', {
-  id: uuid().primaryKey(),
-  businessId: parentId(() => businesses.id),
-  userId: parentId(() => users.id),
-  status: text({ enum: AUTHORIZATION_STATUSES }).notNull(),
-  expiresAt: instant().notNull(),
-  grantId: text().references(() => accountingGrants.id),
-  organisations: jsonb().$type<Organisation[]>(),
-});
+export const accountingAuthorizations = pgTable(
+  'accounting_authorizations',
+  {
+    id: uuid().primaryKey(),
+    businessId: parentId(() => businesses.id),
+    userId: parentId(() => users.id),
+    status: text({ enum: AUTHORIZATION_STATUSES }).notNull(),
+    expiresAt: instant().notNull(),
+    grantId: text().references(() => accountingGrants.id),
+    organisations: jsonb().$type<Organisation[]>(),
+  },
+  (table) => [index().on(table.businessId), index().on(table.userId), index().on(table.grantId)],
+);
 
 /** Kept after disconnecting, so that the same organisation can carry on where it stopped. */
 export const accountingConnections = pgTable(

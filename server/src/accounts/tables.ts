@@ -18,7 +18,10 @@ export const users = pgTable(
     defaultReminder: integer().default(10),
     createdAt: instant().notNull(),
   },
-  (table) => [index('users_handle_prefix_index').on(table.handle.op('text_pattern_ops'))],
+  (table) => [
+    index('users_handle_prefix_index').on(table.handle.op('text_pattern_ops')),
+    index().on(table.avatarKey),
+  ],
 );
 
 export const sessions = pgTable(

@@ -64,7 +64,11 @@ export const teamMembers = pgTable(
     invitedAt: instant().notNull(),
     invitedById: optionalUserId(),
   },
-  (table) => [uniqueIndex().on(table.businessId, table.userId), index().on(table.userId)],
+  (table) => [
+    uniqueIndex().on(table.businessId, table.userId),
+    index().on(table.userId),
+    index().on(table.invitedById),
+  ],
 );
 
 export const clients = pgTable(
