@@ -104,3 +104,11 @@ test('a sent invoice keeps its logo after the business removes it', async () => 
   await owner.call('PATCH', `/businesses/${businessId}`, { logoKey: null });
   expect((await downloadPdf(invoice)).includes('/Subtype /Image')).toBe(true);
 });
+
+test('a letter keeps its text after an earlier PDF used its glyph inside an accented one', async () => {
+  await downloadPdf(
+    await business.createDraft({ lines: [createLine(100, { description: 'ώй' })] }),
+  );
+  const draft = await business.createDraft({ lines: [createLine(100, { description: 'ωи' })] });
+  expect(await readTextLines(draft)).toContain('ωи');
+});

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { create as parseFont } from 'fontkit';
 import PdfDocument from 'pdfkit';
 
 export type Pdf = PDFKit.PDFDocument;
@@ -15,9 +16,12 @@ export const COLORS = {
   tint: '#F3F1FF',
 };
 
-function readFont(weight: string): Buffer {
+/** Given a file, pdfkit would decode its layout tables again for every PDF. */
+function readFont(weight: string): PDFKit.Mixins.PDFFontSource {
   const moduleName = `@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`;
-  return readFileSync(createRequire(import.meta.url).resolve(moduleName));
+  const font = parseFont(readFileSync(createRequire(import.meta.url).resolve(moduleName)));
+  // pdfkit accepts a fontkit font, but @types/pdfkit does not list it.
+  return font as unknown as PDFKit.Mixins.PDFFontSource;
 }
 
 const FONTS = { regular: readFont('400Regular'), semibold: readFont('600SemiBold') };
