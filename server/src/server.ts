@@ -31,7 +31,7 @@ export async function startServer(
   features: ServerFeature[],
 ): Promise<RunningServer> {
   const logger = createLogger(settings.logLevel);
-  const db = connectDatabase(settings.databaseUrl, logger);
+  const db = connectDatabase(settings, logger);
   const bus = new MessageBus(settings.databaseUrl, logger);
   const tables = new TableRegistry(features.flatMap((feature) => feature.syncedTables ?? []));
   const sockets = new SocketRegistry();
@@ -40,7 +40,7 @@ export async function startServer(
   await migrateDatabase(db, MIGRATIONS_DIRECTORY);
   for (const feature of features) feature.onStart?.(context);
   await bus.start();
-  const worker = await startWorker(context);
+  const stopWorker = await startWorker(context);
 
   const httpServer = createServer(createApp(context));
   const closeSocketServer = attachSocketServer(httpServer, context);
@@ -52,7 +52,7 @@ export async function startServer(
     await closeSocketServer();
     await Promise.all([
       closed,
-      worker.stop(),
+      stopWorker(),
       ...features.map((feature) => feature.onStop?.(context)),
     ]);
     clearTimeout(deadline);

@@ -4,6 +4,7 @@ export type Environment = Record<string, string | undefined>;
 
 export interface Settings {
   databaseUrl: string;
+  databasePoolSize: number;
   host: string;
   port: number;
   /** The origin at which users reach this server, without a trailing slash. */
@@ -41,6 +42,7 @@ function splitList(text: string): string[] {
 
 interface ServerVariables {
   DATABASE_URL: string;
+  DATABASE_POOL_SIZE: number;
   HOST: string;
   PORT: number;
   PUBLIC_URL: string;
@@ -56,6 +58,7 @@ interface ServerVariables {
 export function readSettings(environment: Environment): Settings {
   const variables = readEnvironment<ServerVariables>(environment, {
     DATABASE_URL: Joi.string().required(),
+    DATABASE_POOL_SIZE: Joi.number().integer().min(4).default(10),
     HOST: Joi.string().default('127.0.0.1'),
     PORT: Joi.number().port().default(3000),
     PUBLIC_URL: Joi.string()
@@ -71,6 +74,7 @@ export function readSettings(environment: Environment): Settings {
   });
   return {
     databaseUrl: variables.DATABASE_URL,
+    databasePoolSize: variables.DATABASE_POOL_SIZE,
     host: variables.HOST,
     port: variables.PORT,
     publicUrl: new URL(variables.PUBLIC_URL).origin,

@@ -1,9 +1,8 @@
 import { getOrCreate } from '@daycomb/core/collections';
-import { Refusal } from '@daycomb/core/errors';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { getTableName } from 'drizzle-orm';
 import pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimitRefusal } from '../http/errors';
 import { rateLimits } from '../http/tables';
 import type { RateLimit, RateLimiter } from '../ports';
 
@@ -34,9 +33,7 @@ export function createPostgresRateLimiter(connectionString: string): RateLimiter
       try {
         await getOrCreate(limiters, limit.name, () => createLimiter(limit)).consume(key);
       } catch (error) {
-        if (!(error instanceof RateLimiterRes)) throw error;
-        const delay = formatDistanceStrict(0, error.msBeforeNext, { roundingMethod: 'ceil' });
-        throw new Refusal(429, 'rate_limited', `Too many attempts. Try again in ${delay}.`);
+        throw error instanceof RateLimiterRes ? new RateLimitRefusal(error.msBeforeNext) : error;
       }
     },
     close: () => pool.end(),

@@ -15,7 +15,7 @@ import { sendFrame } from '../realtime/socketRegistry';
 import type { FrameHandler } from '../realtime/socketServer';
 import { publishSignal } from './delivery';
 import { findFacts, isMember } from './facts';
-import { consumeFrame } from './frameLimiter';
+import { consumeFrame } from '../realtime/frameLimiter';
 import { SendQueue } from './sendQueue';
 import { conversationMembers } from './tables';
 

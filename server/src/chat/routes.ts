@@ -21,7 +21,7 @@ import type { UserWrite } from '../sync/write';
 import { searchProfiles } from './contacts';
 import { openDirectConversation } from './directConversations';
 import { editMessage } from './editMessage';
-import { consumeFrame } from './frameLimiter';
+import { consumeFrame } from '../realtime/frameLimiter';
 import {
   addGroupMembers,
   createGroup,

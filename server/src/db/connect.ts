@@ -2,16 +2,21 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import type { Settings } from '../settings';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_TIMEOUT_MS = 300_000;
 
 /** Runs queries, either on the pool or inside a transaction. */
 export type Queryable = Omit<NodePgDatabase, 'transaction'>;
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
-export function connectDatabase(connectionString: string, logger: Logger): Database {
+export function connectDatabase(settings: Settings, logger: Logger): Database {
   const pool = new pg.Pool({
-    connectionString,
+    connectionString: settings.databaseUrl,
+    max: settings.databasePoolSize,
+    // A new connection has to prepare its statements and load the catalogue again.
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // JIT compilation takes longer than any query here takes to run.
     options: '-c jit=off -c timezone=UTC',

@@ -1,10 +1,18 @@
 import { createConflictError, createNotFoundError, Refusal } from '@daycomb/core/errors';
-import type { ErrorRequestHandler } from 'express';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import type { ErrorRequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { getDatabaseError } from '../db/connect';
 
 const UNIQUE_VIOLATION = '23505';
 const FOREIGN_KEY_VIOLATION = '23503';
+
+export class RateLimitRefusal extends Refusal {
+  constructor(readonly retryAfterMs: number) {
+    const delay = formatDistanceStrict(0, retryAfterMs, { roundingMethod: 'ceil' });
+    super(429, 'rate_limited', `Too many attempts. Try again in ${delay}.`);
+  }
+}
 
 /** Express and its body parsers raise errors that carry an HTTP status. */
 function getParserStatus(error: unknown): number | undefined {
@@ -30,10 +38,17 @@ export function toRefusal(error: unknown, logger: Logger): Refusal {
   return new Refusal(500, 'internal', 'Something went wrong on our side. Try again shortly.');
 }
 
+export function setRefusalStatus(response: Response, refusal: Refusal): Response {
+  if (refusal instanceof RateLimitRefusal) {
+    response.set('Retry-After', String(Math.ceil(refusal.retryAfterMs / 1000)));
+  }
+  return response.status(refusal.status);
+}
+
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, _request, response, next) => {
     const refusal = toRefusal(error, logger);
     if (response.headersSent) next(refusal);
-    else response.status(refusal.status).type('json').json({ error: refusal });
+    else setRefusalStatus(response, refusal).type('json').json({ error: refusal });
   };
 }

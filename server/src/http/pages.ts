@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import express, { type ErrorRequestHandler, type Response, type Router } from 'express';
 import Handlebars from 'handlebars';
 import type { Logger } from 'pino';
-import { toRefusal } from './errors';
+import { setRefusalStatus, toRefusal } from './errors';
 import { PAGE_STYLESHEET } from './pageStylesheet';
 
 const FONT_PATH = createRequire(import.meta.url).resolve(
@@ -46,7 +46,7 @@ export function createPageErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, _request, response, next) => {
     const refusal = toRefusal(error, logger);
     if (response.headersSent) next(refusal);
-    else sendMessagePage(response.status(refusal.status), 'That did not work', refusal.message);
+    else sendMessagePage(setRefusalStatus(response, refusal), 'That did not work', refusal.message);
   };
 }
 

@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql, type SQL } from 'drizzle-orm';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -6,7 +7,8 @@ import type { Queryable } from '../db/connect';
 
 const CHANNEL = 'daycomb';
 const RECONNECT_DELAY_MS = 500;
-const DISCONNECTED = Symbol('disconnected');
+const LISTENER_RETRY_DELAYS_MS = [100, 1000];
+const MESSAGES_LOST = Symbol('messagesLost');
 
 /** A NOTIFY payload is at most 8,000 bytes, so topics carry ids rather than content. */
 export interface Topic<Payload> {
@@ -29,6 +31,17 @@ export async function publish<Payload>(db: Queryable, topic: Topic<Payload>, pay
   await db.execute(sql`select ${publishExpression(topic, sql`${JSON.stringify(payload)}::json`)}`);
 }
 
+async function callWithRetries(action: () => unknown): Promise<unknown> {
+  for (const delayMs of LISTENER_RETRY_DELAYS_MS) {
+    try {
+      return await action();
+    } catch {
+      await sleep(delayMs);
+    }
+  }
+  return action();
+}
+
 /** Receives what any server process publishes, through LISTEN on a dedicated connection. */
 export class MessageBus {
   isConnected = false;
@@ -41,16 +54,20 @@ export class MessageBus {
     private readonly connectionString: string,
     private readonly logger: Logger,
   ) {
-    this.emitter.on('error', (error) => logger.error({ err: error }, 'bus subscriber failed'));
+    this.emitter.on('error', (error) => {
+      logger.error({ err: error }, 'bus subscriber failed');
+      this.emitter.emit(MESSAGES_LOST);
+    });
   }
 
+  /** A `listener` that throws is called again, so it must be idempotent. */
   subscribe<Payload>(topic: Topic<Payload>, listener: (payload: Payload) => unknown): void {
-    this.emitter.on(topic.name, async (payload) => listener(payload));
+    this.emitter.on(topic.name, (payload) => callWithRetries(() => listener(payload)));
   }
 
-  /** Messages published while the bus is disconnected are lost; `listener` must make up for them. */
-  onDisconnect(listener: () => void): void {
-    this.emitter.on(DISCONNECTED, listener);
+  /** Called when the bus is disconnected, or a subscriber has failed on every attempt. */
+  onMessagesLost(listener: () => void): void {
+    this.emitter.on(MESSAGES_LOST, listener);
   }
 
   async start(): Promise<void> {
@@ -76,7 +93,7 @@ export class MessageBus {
   private scheduleReconnect(): void {
     this.isConnected = false;
     if (this.isStopped) return;
-    this.emitter.emit(DISCONNECTED);
+    this.emitter.emit(MESSAGES_LOST);
     this.reconnectTimer = setTimeout(() => {
       // A failed attempt also ends its client, which schedules the next one.
       this.start().catch((error) => this.logger.warn({ err: error }, 'bus reconnect failed'));

@@ -4,6 +4,7 @@ import { WebSocketServer, type RawData, type WebSocket } from 'ws';
 import { authenticate, sessionEndedTopic } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import { toRefusal } from '../http/errors';
+import { consumeFrame } from './frameLimiter';
 import { sendFrame, type Connection } from './socketRegistry';
 
 const MAX_FRAME_BYTES = 128 * 1024;
@@ -64,10 +65,15 @@ function startHeartbeat(socketServer: WebSocketServer) {
   }, HEARTBEAT_INTERVAL_MS);
 }
 
+/** React Native's WebSocket does not expose protocol pongs, so the app pings with a frame. */
+const handlePing: FrameHandler = async (_frame, connection, context) => {
+  await consumeFrame(context, connection.userId);
+  sendFrame(connection, { type: 'pong' });
+};
+
 function collectFrameHandlers(context: ServerContext): Map<string, FrameHandler> {
   return new Map<string, FrameHandler>([
-    // React Native's WebSocket does not expose protocol pongs, so the app pings with a frame.
-    ['ping', (_frame, connection) => sendFrame(connection, { type: 'pong' })],
+    ['ping', handlePing],
     ...context.features.flatMap((feature) => Object.entries(feature.frameHandlers ?? {})),
   ]);
 }
@@ -117,8 +123,8 @@ export function attachSocketServer(server: Server, context: ServerContext): () =
 
   socketServer.on('connection', serveSocket);
   socketServer.on('error', (error) => context.logger.error({ err: error }, 'HTTP server error'));
-  // Without the bus, sockets would silently miss frames. Reconnecting makes the apps catch up.
-  context.bus.onDisconnect(terminateSockets);
+  // Sockets would otherwise miss frames silently. Reconnecting makes the apps catch up.
+  context.bus.onMessagesLost(terminateSockets);
   context.bus.subscribe(sessionEndedTopic, ({ userId, sessionId }) => {
     for (const connection of context.sockets.listConnections(userId)) {
       if (connection.sessionId === sessionId) connection.socket.close(CLOSE_CODE_BASE + 401);

@@ -3,13 +3,16 @@ import { and, eq } from 'drizzle-orm';
 import { createSignedOutError } from '../accounts/sessions';
 import { syncedUsers } from '../accounts/synced';
 import { users } from '../accounts/tables';
-import type { ServerContext } from '../context';
+import { memoizePerServer, type ServerContext } from '../context';
 import { getDatabaseError, type Queryable } from '../db/connect';
+import { KeyedMutex } from '../keyedMutex';
 import { idempotencyKeys } from './tables';
 import { UserWrite, Write } from './write';
 
 const DEADLOCK_DETECTED = '40P01';
 const MAX_ATTEMPT_COUNT = 3;
+
+const getUserMutex = memoizePerServer(() => new KeyedMutex());
 
 export interface Idempotency {
   key: string;
@@ -67,7 +70,7 @@ export function runUserWrite<Result>(
   work: (write: UserWrite) => Promise<Result>,
   idempotency?: Idempotency,
 ): Promise<WriteResponse<Result>> {
-  return runTransaction(context, async (db) => {
+  async function writeAsUser(db: Queryable): Promise<WriteResponse<Result>> {
     const write = new UserWrite(context, db, userId);
     const [user] = await write.loadWhere(syncedUsers, eq(users.id, userId), 'no key update');
     if (!user) throw createSignedOutError();
@@ -84,5 +87,7 @@ export function runUserWrite<Result>(
         .values({ ...idempotency, userId, response, createdAt: write.now });
     }
     return response;
-  });
+  }
+  // A write that waited for the user's row lock instead would hold a pooled connection meanwhile.
+  return getUserMutex(context).runExclusive(userId, () => runTransaction(context, writeAsUser));
 }

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { findFreePort, LOOPBACK_HOST } from '../../../dev/server/standIn';
-import { MAX_FRAMES_PER_MINUTE } from '../../src/chat/frameLimiter';
+import { MAX_FRAMES_PER_MINUTE } from '../../src/realtime/frameLimiter';
 import { setUpTestServer } from '../support/testServer';
 import {
   connectChatSocket,
@@ -113,6 +113,12 @@ test("bursts through two processes are delivered once, in each sender's order", 
       indexes.map(() => ({})),
     );
   }
+});
+
+test('pings past the frame limit close the socket', async () => {
+  const socket = await connectChatSocket(await server.createUser(), secondUrl);
+  for (let index = 0; index <= MAX_FRAMES_PER_MINUTE; index++) socket.sendFrame({ type: 'ping' });
+  expect((await once(socket.webSocket, 'close'))[0]).toBe(4429);
 });
 
 test('the frame limit is shared between processes', async () => {

@@ -1,6 +1,8 @@
 import { execFileSync, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { isBuiltin } from 'node:module';
+import { createServer } from 'node:net';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ApiClient } from '../../../dev/server/apiClient';
 import {
@@ -118,6 +120,28 @@ test('with SMTP down, sign-in says so and the log omits the address', async () =
   expect(html).toContain('We could not send the code');
   await expect.poll(() => server.output).toContain('email code delivery failed');
   expect(server.output).not.toContain(flow.email);
+});
+
+test('with SMTP unresponsive, sign-in says so after the timeout', async () => {
+  const silentServer = createServer().listen(0, '127.0.0.1').unref();
+  await once(silentServer, 'listening');
+  const { url } = await startReleaseServer({
+    SMTP_URL: `smtp://127.0.0.1:${silentServer.address().port}`,
+  });
+
+  const { html } = await createSignInFlow(url, mailbox).requestCode();
+
+  expect(html).toContain('We could not send the code');
+});
+
+test('a request past the rate limit gets a 429 with Retry-After', async () => {
+  const { url } = await startReleaseServer();
+  const client = new ApiClient(url, (await createSignInFlow(url, mailbox).signIn()).accessToken);
+  for (let index = 0; index < 60; index++) await client.call('GET', '/exports/calendar.ics');
+
+  const { status, headers } = await client.request('GET', '/exports/calendar.ics');
+
+  expect([status, headers.get('retry-after')]).toEqual([429, expect.stringMatching(/^[56]\d\d$/)]);
 });
 
 test('the bundle imports only production dependencies', () => {

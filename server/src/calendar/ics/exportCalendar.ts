@@ -3,7 +3,7 @@ import ICAL from 'ical.js';
 import type { ServerContext } from '../../context';
 import { categories, events } from '../tables';
 import type { Component } from './components';
-import { processInSlices } from './slices';
+import { processInSlices } from '../../slices';
 import { createEventComponents } from './writeEvent';
 import { createZoneComponent } from './writeZone';
 

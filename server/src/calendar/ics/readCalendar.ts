@@ -17,7 +17,7 @@ import {
 } from './components';
 import { UNTITLED_EVENT, type ReadContext } from './readFields';
 import { isCancelled, readSeries } from './readSeries';
-import { processInSlices } from './slices';
+import { processInSlices } from '../../slices';
 import { ZoneResolver } from './zoneResolver';
 
 const MAX_UID_LENGTH = 500;

@@ -8,7 +8,7 @@ import {
 import { DAY_MS, getOffsetMinutes, MINUTE_MS, type LocalDateTime } from '@daycomb/core/time';
 import ICAL from 'ical.js';
 import { createRuleProperty, type Component, type Property } from './components';
-import { processInSlices } from './slices';
+import { processInSlices } from '../../slices';
 
 const EARLIEST_YEAR = 1900;
 /** Enough years for a date to fall on every weekday, which tells "fourth" from "last". */

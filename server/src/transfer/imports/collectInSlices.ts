@@ -1,4 +1,4 @@
-import { processInSlices } from '../../calendar/ics/slices';
+import { processInSlices } from '../../slices';
 
 /** Drains a lazy iterable without blocking the event loop. */
 export async function collectInSlices<Item>(items: Iterable<Item>): Promise<Item[]> {

@@ -17,7 +17,7 @@ import type { ParsedRow } from '@daycomb/core/transfer/sources';
 import { eq } from 'drizzle-orm';
 import { loadMembership } from '../../business/access';
 import { clients } from '../../business/tables';
-import { processInSlices } from '../../calendar/ics/slices';
+import { processInSlices } from '../../slices';
 import { isAnyOf } from '../../db/columns';
 import { syncedHabits } from '../../habits/synced';
 import { habitLogs, habits } from '../../habits/tables';

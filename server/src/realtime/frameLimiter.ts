@@ -5,7 +5,7 @@ import type { RateLimit } from '../ports';
 const FRAMES_PER_LEASE = 50;
 export const MAX_FRAMES_PER_MINUTE = 1200;
 const LEASE_LIMIT: RateLimit = {
-  name: 'chatFrames',
+  name: 'frames',
   maxCount: MAX_FRAMES_PER_MINUTE / FRAMES_PER_LEASE,
   windowSeconds: 60,
 };

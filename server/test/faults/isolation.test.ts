@@ -1,0 +1,47 @@
+import { once } from 'node:events';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { defineTopic, publish } from '../../src/realtime/messageBus';
+import { runUserWrite } from '../../src/sync/runWrite';
+import { createContactPair, expectFrames } from '../chat/support';
+import { createEventInput } from '../support/events';
+import { openSocket } from '../support/openSocket';
+import { setUpTestServer } from '../support/testServer';
+
+const server = setUpTestServer({ environment: { LOG_LEVEL: 'silent' } });
+
+function failQuery() {
+  throw new Error('Connection terminated unexpectedly');
+}
+
+test("one user's slow writes leave database connections for other users", async () => {
+  const [slowUser, otherUser] = [await server.createUser(), await server.createUser()];
+  const testFinished = new Promise((resolve) => onTestFinished(() => resolve(undefined)));
+  for (let index = 0; index < 2 * server.context.settings.databasePoolSize; index++) {
+    void runUserWrite(server.context, slowUser.id, () => testFinished);
+  }
+
+  const { status } = await otherUser.request('POST', '/events', createEventInput());
+
+  expect(status).toBe(200);
+});
+
+test('a message relay whose query fails is retried', async () => {
+  const { sender, conversationId, senderSocket, recipientSocket } = await createContactPair(server);
+  const { id } = await senderSocket.sendText(conversationId, 'Six');
+  const select = vi.spyOn(server.context.db, 'select').mockImplementationOnce(failQuery);
+
+  await sender.call('PATCH', `/messages/${id}`, { body: 'Seven' });
+
+  await expectFrames(recipientSocket, 'message.changed', [{ message: { body: 'Seven' } }]);
+  expect(select.mock.results[0].type).toBe('throw');
+});
+
+test('a relay that fails on every attempt closes the sockets, so that the apps catch up', async () => {
+  const closed = once(await openSocket(await server.createUser()), 'close');
+  const topic = defineTopic('failing');
+  server.context.bus.subscribe(topic, failQuery);
+
+  await publish(server.context.db, topic, null);
+
+  expect((await closed)[0]).toBe(1006);
+});
