@@ -14,5 +14,7 @@ export function parentId(getParentColumn: () => AnyPgColumn) {
 
 /** `inArray` with one array parameter, so that the statement is the same for any number of ids. */
 export function isAnyOf(column: SQLWrapper, ids: string[]): SQL {
-  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
+  // pg encodes an array one element at a time, which blocks the event loop for a large import.
+  const arrayLiteral = `{${JSON.stringify(ids).slice(1, -1)}}`;
+  return sql`${column} = any(${arrayLiteral}::uuid[])`;
 }

@@ -18,8 +18,9 @@ export function connectDatabase(settings: Settings, logger: Logger): Database {
     // A new connection has to prepare its statements and load the catalogue again.
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation takes longer than any query here takes to run.
-    options: '-c jit=off -c timezone=UTC',
+    // JIT compilation takes longer than any query here takes to run. The default page cost, made
+    // for spinning disks, scans a whole table to read one page of records by id.
+    options: '-c jit=off -c random_page_cost=1.1 -c timezone=UTC',
   });
   function logConnectionError(error: Error) {
     logger.warn({ err: error }, 'database connection lost');

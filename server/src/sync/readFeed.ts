@@ -4,6 +4,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { createSignedOutError } from '../accounts/sessions';
 import { memoizePerServer, type ServerContext } from '../context';
 import { isAnyOf } from '../db/columns';
+import { createPageLimit } from '../db/pageLimit';
 import { readVisibleRecords } from './readRecords';
 import { feedCounters, feedEntries } from './tables';
 
@@ -34,7 +35,7 @@ const getFeedQuery = memoizePerServer(({ db }) =>
       ),
     )
     .orderBy(feedEntries.position)
-    .limit(PAGE_SIZE)
+    .limit(createPageLimit(PAGE_SIZE))
     .prepare('read_feed'),
 );
 

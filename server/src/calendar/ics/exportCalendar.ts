@@ -1,9 +1,10 @@
 import { and, eq, gt, min, ne } from 'drizzle-orm';
 import ICAL from 'ical.js';
 import type { ServerContext } from '../../context';
+import { createPageLimit } from '../../db/pageLimit';
+import { processInSlices } from '../../slices';
 import { categories, events } from '../tables';
 import type { Component } from './components';
-import { processInSlices } from '../../slices';
 import { createEventComponents } from './writeEvent';
 import { createZoneComponent } from './writeZone';
 
@@ -37,7 +38,7 @@ export async function* exportCalendar(
       .from(events)
       .where(and(isOwnEvent, gt(events.uid, lastUid)))
       .orderBy(events.uid)
-      .limit(PAGE_SIZE);
+      .limit(createPageLimit(PAGE_SIZE));
     lastUid = page[PAGE_SIZE - 1]?.uid;
 
     let pageText = '';
