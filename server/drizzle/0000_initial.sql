@@ -510,7 +510,8 @@ CREATE TABLE "removals" (
 --> statement-breakpoint
 CREATE TABLE "feed_counters" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
-	"position" bigint NOT NULL
+	"position" bigint NOT NULL,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "feed_entries" (
@@ -529,6 +530,11 @@ CREATE TABLE "idempotency_keys" (
 	"response" json NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "worker_heartbeats" (
+	"pool_id" text PRIMARY KEY NOT NULL,
+	"seen_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "card_accounts" (
@@ -657,12 +663,16 @@ ALTER TABLE "card_charges" ADD CONSTRAINT "card_charges_business_id_businesses_i
 ALTER TABLE "card_terminals" ADD CONSTRAINT "card_terminals_business_id_card_accounts_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."card_accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "todo_lists" ADD CONSTRAINT "todo_lists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "todos" ADD CONSTRAINT "todos_list_id_todo_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."todo_lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "accounting_authorizations_business_id_index" ON "accounting_authorizations" USING btree ("business_id");--> statement-breakpoint
+CREATE INDEX "accounting_authorizations_user_id_index" ON "accounting_authorizations" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "accounting_authorizations_grant_id_index" ON "accounting_authorizations" USING btree ("grant_id");--> statement-breakpoint
 CREATE INDEX "accounting_connections_grant_id_index" ON "accounting_connections" USING btree ("grant_id");--> statement-breakpoint
 CREATE INDEX "accounting_records_business_id_index" ON "accounting_records" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "accounting_records_due_index" ON "accounting_records" USING btree ("business_id","record_type","created_at") WHERE "accounting_records"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "email_codes_email_index" ON "email_codes" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_handle_prefix_index" ON "users" USING btree ("handle" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "users_avatar_key_index" ON "users" USING btree ("avatar_key");--> statement-breakpoint
 CREATE INDEX "businesses_owner_id_index" ON "businesses" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "businesses_logo_key_index" ON "businesses" USING btree ("logo_key");--> statement-breakpoint
 CREATE INDEX "checklist_items_job_id_index" ON "checklist_items" USING btree ("job_id");--> statement-breakpoint
@@ -680,6 +690,7 @@ CREATE UNIQUE INDEX "signatures_job_id_index" ON "signatures" USING btree ("job_
 CREATE INDEX "signatures_image_key_index" ON "signatures" USING btree ("image_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "team_members_business_id_user_id_index" ON "team_members" USING btree ("business_id","user_id");--> statement-breakpoint
 CREATE INDEX "team_members_user_id_index" ON "team_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "team_members_invited_by_id_index" ON "team_members" USING btree ("invited_by_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "time_entries_one_running_per_user" ON "time_entries" USING btree ("user_id") WHERE "time_entries"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "time_entries_user_id_ended_at_index" ON "time_entries" USING btree ("user_id","ended_at");--> statement-breakpoint
 CREATE INDEX "time_entries_job_id_index" ON "time_entries" USING btree ("job_id");--> statement-breakpoint
