@@ -40,5 +40,6 @@ export function Overlay({ label, isFullScreen, onDismiss, children }: Props) {
 const styles = StyleSheet.create({
   wrapper: { marginTop: 0, marginBottom: 0, justifyContent: 'flex-end' },
   surface: { flexShrink: 1, maxHeight: '100%' },
-  fullScreen: { flex: 1 },
+  // On iOS, Paper's surface has an inner view that stretches only if `height` is set.
+  fullScreen: { flex: 1, height: '100%' },
 });
