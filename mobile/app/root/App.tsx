@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost } from '@/components/ui/DialogHost';
+import { KeyboardFrame } from '@/components/ui/KeyboardFrame';
 import { NoticeHost } from '@/components/ui/NoticeHost';
 import { reportError } from '@/stores/feedback';
 import { getServices } from '@/stores/runtime';
@@ -38,12 +39,14 @@ export function App({ children }: Props) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PaletteContext value={palette}>
           <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
-          <PaperProvider theme={paperTheme}>
-            <ErrorBoundary FallbackComponent={CrashScreen} onError={reportError}>
-              {session ? <SignedInApp key={session.userId} /> : <SignInScreen />}
-            </ErrorBoundary>
-            <DialogHost />
-          </PaperProvider>
+          <KeyboardFrame>
+            <PaperProvider theme={paperTheme}>
+              <ErrorBoundary FallbackComponent={CrashScreen} onError={reportError}>
+                {session ? <SignedInApp key={session.userId} /> : <SignInScreen />}
+              </ErrorBoundary>
+              <DialogHost />
+            </PaperProvider>
+          </KeyboardFrame>
           <NoticeHost />
           {children}
         </PaletteContext>

@@ -66,6 +66,7 @@ export function Composer({ conversationId, onSend }: Props) {
           <Input
             ref={inputRef}
             multiline
+            scrollEnabled
             label={t('chat.composer.label')}
             placeholder={t('chat.composer.label')}
             value={text}

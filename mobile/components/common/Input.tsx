@@ -20,6 +20,8 @@ export function Input({ label, fills, style, ...props }: InputProps) {
       cursorColor={palette.outline}
       keyboardAppearance={palette.scheme}
       maxFontSizeMultiplier={2}
+      // iOS keeps the cursor above the keyboard only if the form scrolls rather than the input.
+      scrollEnabled={false}
       style={[
         styles.input,
         { color: palette.text, borderColor: palette.outline, backgroundColor: palette.cell },
@@ -42,6 +44,6 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILY,
     fontSize: FONT_SIZES.label,
   },
-  multiline: { paddingTop: 17, paddingBottom: INSET, maxHeight: 180, textAlignVertical: 'top' },
+  multiline: { paddingTop: 17, paddingBottom: INSET, textAlignVertical: 'top' },
   fills: { flex: 1 },
 });

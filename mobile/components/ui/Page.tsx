@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, MAX_CONTENT_WIDTH } from '@/constants/theme';
 import { usePalette } from '@/stores/theme';
@@ -10,7 +10,7 @@ const GRADIENT_END = { x: 1, y: 1 };
 
 type Props = { children: ReactNode };
 
-/** The gradient, with its content clear of the system bars and the keyboard. The navigator adds it. */
+/** The gradient, with its content clear of the system bars. The navigator adds it. */
 export function Page({ children }: Props) {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const padding = {
@@ -26,9 +26,7 @@ export function Page({ children }: Props) {
       end={GRADIENT_END}
       style={styles.page}
     >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
-        <View style={[styles.content, padding]}>{children}</View>
-      </KeyboardAvoidingView>
+      <View style={[styles.content, padding]}>{children}</View>
     </LinearGradient>
   );
 }
