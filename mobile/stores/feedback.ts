@@ -1,5 +1,6 @@
 import { Refusal } from '@daycomb/core/errors';
 import { t } from 'i18next';
+import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
 import { ConnectionError } from '@/services/api/http';
 import { openLink } from './navigation';
@@ -15,6 +16,8 @@ export interface Notice {
 
 export function showNotice(notice: Notice): void {
   showMessage({ ...notice, duration: NOTICE_DURATION_MS });
+  // VoiceOver ignores `aria-live`.
+  AccessibilityInfo.announceForAccessibility(notice.message);
 }
 
 /** Confirms what was just done, with a button that reverses it. */

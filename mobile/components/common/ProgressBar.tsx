@@ -9,6 +9,7 @@ export function ProgressBar({ label, fraction }: Props) {
   const percentage = Math.round(100 * Math.min(Math.max(fraction, 0), 1));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
