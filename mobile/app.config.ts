@@ -19,6 +19,15 @@ const config: ExpoConfig = {
     supportsTablet: true,
     googleServicesFile: process.env.GOOGLE_SERVICES_PLIST,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The share sheet's Save Image needs this text.
+      NSPhotoLibraryAddUsageDescription: 'Daycomb adds a photo to your library when you save it.',
+      // For http links in the in-app browser, and for a server on the local network.
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoadsInWebContent: true,
+        NSAllowsLocalNetworking: true,
+      },
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -32,6 +41,7 @@ const config: ExpoConfig = {
     },
     // Without these, Android delivers reminders late. The second is for Android 12.
     permissions: ['android.permission.USE_EXACT_ALARM', 'android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
     '@react-native-community/datetimepicker',
@@ -43,7 +53,12 @@ const config: ExpoConfig = {
     'expo-image',
     'expo-web-browser',
     ['./plugins/withStorageSize', { megabytes: 500 }],
-    ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+    [
+      'expo-build-properties',
+      { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+    ],
+    // The text is English only, so the layout must not be mirrored.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#7F6BFF' }],
     [

@@ -9,6 +9,15 @@ function removeMessage(error: unknown): Error {
   return sanitizedError;
 }
 
+/** Crashlytics installs its handler of uncaught errors at the first `getCrashlytics` call. */
+export function startCrashReporting(): void {
+  if (!getCrashlytics().isCrashlyticsCollectionEnabled) return;
+  const handleUncaughtError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) =>
+    handleUncaughtError(removeMessage(error), isFatal),
+  );
+}
+
 export const crashReporter: CrashReporter = {
   report: (error) => recordError(getCrashlytics(), removeMessage(error)),
 };

@@ -2,13 +2,14 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileService } from '@/services/interfaces/device';
+import { sanitizeFileName } from './fileNames';
 import { pickFile } from './pickFile';
 
 /** Each file gets its own directory, so that it can keep the name that a share sheet shows. */
 function createTemporaryFile(name: string): File {
   const directory = new Directory(Paths.cache, 'shared', randomUUID());
   directory.create({ intermediates: true });
-  return new File(directory, name.replace(/[/\\:]|^\./g, '_'));
+  return new File(directory, sanitizeFileName(name));
 }
 
 export const files: FileService = {

@@ -7,7 +7,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import type { Services } from '@/services/interfaces';
 import { background } from './background';
 import { businessServices } from './business';
-import { crashReporter } from './crashReporter';
+import { crashReporter, startCrashReporting } from './crashReporter';
 import { DateTimePicker } from './DateTimePicker';
 import { documentsServices } from './documents';
 import { files } from './files';
@@ -21,6 +21,7 @@ import { storage, tokenStorage } from './storage';
 import { travelServices } from './travel';
 
 export function createPhoneServices(): Services {
+  startCrashReporting();
   const apiUrl: string = Constants.expoConfig?.extra?.apiUrl;
   // The default reachability probe would call a third party's server.
   NetInfo.configure({ reachabilityShouldRun: () => false });

@@ -2,8 +2,11 @@ import type { Reminder } from '@daycomb/core/reminders';
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 import type { PushGateway } from '@/services/interfaces/device';
+import { crashReporter } from './crashReporter';
 
 const ACTION_ID = 'action';
+/** iOS rounds a trigger date down to the second, and rejects it if it is then in the past. */
+const MIN_TRIGGER_DELAY_MS = 2000;
 
 /** Android lets the user silence each channel separately. Other systems ignore the call. */
 async function createChannel(kind: Reminder['kind']): Promise<string> {
@@ -26,6 +29,7 @@ async function createCategory(buttonTitle: string): Promise<string> {
 async function scheduleNotification({ key, kind, fireAt, title, body, link, action }: Reminder) {
   const channelId = await createChannel(kind);
   const category = action && { categoryIdentifier: await createCategory(action.label) };
+  const isDue = kind === 'notice' || Date.parse(fireAt) - Date.now() < MIN_TRIGGER_DELAY_MS;
   return Notifications.scheduleNotificationAsync({
     // Scheduling an identifier again replaces it, so an interrupted run leaves no duplicate.
     identifier: key,
@@ -36,14 +40,13 @@ async function scheduleNotification({ key, kind, fireAt, title, body, link, acti
       data: { link, actionLink: action?.link ?? link },
       ...category,
     },
-    trigger:
-      kind === 'notice'
-        ? { channelId }
-        : {
-            channelId,
-            type: Notifications.SchedulableTriggerInputTypes.DATE,
-            date: new Date(fireAt),
-          },
+    trigger: isDue
+      ? { channelId }
+      : {
+          channelId,
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: new Date(fireAt),
+        },
   });
 }
 
@@ -76,6 +79,10 @@ export function createPushGateway(): PushGateway {
         notification,
       }: Notifications.NotificationResponse) {
         Notifications.clearLastNotificationResponse();
+        // Android leaves a notification in the tray after its button is tapped.
+        Notifications.dismissNotificationAsync(notification.request.identifier).catch(
+          crashReporter.report,
+        );
         const link =
           notification.request.content.data?.[
             actionIdentifier === ACTION_ID ? 'actionLink' : 'link'

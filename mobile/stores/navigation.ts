@@ -66,12 +66,12 @@ function matchLink(link: string, path: string): Record<string, string | undefine
 
 /** Opens the screen whose `path` matches `link`, if there is one. */
 export function openLink(link: string): void {
-  runWhenReady(() => {
-    const screens = getFeatures().flatMap((feature) => Object.entries(feature.screens ?? {}));
-    const paths = screens.flatMap(([name, { path }]) => (path ? [[name, path]] : []));
-    const route = getStateFromPath(link, { screens: Object.fromEntries(paths) })?.routes[0];
-    if (route) navigationRef.dispatch(StackActions.push(route.name, route.params));
-  });
+  const screens = getFeatures().flatMap((feature) => Object.entries(feature.screens ?? {}));
+  const paths = screens.flatMap(([name, { path }]) => (path ? [[name, path]] : []));
+  const route = getStateFromPath(link, { screens: Object.fromEntries(paths) })?.routes[0];
+  // An unmatched link, such as Android's sign-in redirect, must not replace a pending one.
+  if (route)
+    runWhenReady(() => navigationRef.dispatch(StackActions.push(route.name, route.params)));
 }
 
 /** Like `openLink`, but also runs link actions, which a URL from another app must never trigger. */

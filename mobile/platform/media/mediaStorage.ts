@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { LocalFile } from '@/services/interfaces/device';
 import type { MediaArea, MediaStorage } from '@/services/interfaces/media';
+import { sanitizeFileName } from '../fileNames';
 
 function toLocalFile({ uri, name, type, size }: File): LocalFile {
   return { uri, name, mimeType: type, sizeBytes: size };
@@ -24,7 +25,7 @@ export function openMediaStorage(userId: string): MediaStorage {
   async function saveFile(area: MediaArea, id: string, source: Pick<LocalFile, 'uri' | 'name'>) {
     const directory = new Directory(areas[area], id);
     directory.create({ intermediates: true, idempotent: true });
-    const destination = new File(directory, source.name.replace(/[/\\:]|^\./g, '_'));
+    const destination = new File(directory, sanitizeFileName(source.name));
     await new File(source.uri).move(destination, { overwrite: true });
     return toLocalFile(destination);
   }

@@ -1,5 +1,4 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
-import '@shopify/react-native-skia/jestSetup';
 import { SIGNATURE_SIZE } from '@daycomb/core/business';
 import { render } from '@testing-library/react-native';
 import { createRef } from 'react';

@@ -2,8 +2,6 @@ import { render } from '@testing-library/react-native';
 import Pdf from 'react-native-pdf';
 import { PdfView } from '@/platform/documents/PdfView';
 
-jest.mock('react-native-pdf', () => ({ __esModule: true, default: jest.fn(() => null) }));
-
 function renderPdfView(onError = jest.fn()) {
   render(<PdfView uri="file:///cache/INV-0001.pdf" label="INV-0001.pdf" onError={onError} />);
   return Pdf.mock.lastCall[0];

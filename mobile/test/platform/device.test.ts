@@ -1,11 +1,12 @@
-import { recordError } from '@react-native-firebase/crashlytics';
+import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
 import * as BackgroundTask from 'expo-background-task';
 import * as Linking from 'expo-linking';
 import { getCalendars } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
 import * as TaskManager from 'expo-task-manager';
+import { AppState } from 'react-native';
 import { background } from '@/platform/background';
-import { crashReporter } from '@/platform/crashReporter';
+import { crashReporter, startCrashReporting } from '@/platform/crashReporter';
 import { links } from '@/platform/links';
 import { readLocale } from '@/platform/locale';
 import { storage, tokenStorage } from '@/platform/storage';
@@ -43,6 +44,17 @@ test('a crash report omits the error message', () => {
   expect(reportedError.message + reportedError.stack).not.toContain('Therapy');
 });
 
+test('an uncaught error reaches the previous handler without its message', () => {
+  const previousHandler = jest.fn();
+  ErrorUtils.setGlobalHandler(previousHandler);
+  getCrashlytics.mockReturnValueOnce({ isCrashlyticsCollectionEnabled: true });
+  startCrashReporting();
+
+  ErrorUtils.getGlobalHandler()(new TypeError('Cannot parse "Therapy at 5"'), true);
+
+  expect(previousHandler).toHaveBeenCalledWith(new Error('TypeError'), true);
+});
+
 test('the launch URL is reported as an in-app path', () => {
   Linking.getLinkingURL.mockReturnValueOnce('daycomb://events/1?occurrence=2027-03-01');
   const listener = jest.fn();
@@ -50,6 +62,17 @@ test('the launch URL is reported as an in-app path', () => {
   links.subscribe(listener);
 
   expect(listener).toHaveBeenCalledWith('/events/1?occurrence=2027-03-01');
+});
+
+test('a URL that opens the app after a background launch is reported', () => {
+  const listener = jest.fn();
+  links.subscribe(listener);
+  Linking.getLinkingURL.mockReturnValueOnce('daycomb://invitations/1');
+
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+  emitAppState('active');
+
+  expect(listener.mock.calls).toEqual([['/invitations/1']]);
 });
 
 test('the background task is registered for every 30 minutes', async () => {

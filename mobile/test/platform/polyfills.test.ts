@@ -1,5 +1,14 @@
-import '@/platform/polyfills';
+import { getDecimalSeparator } from '@daycomb/core/money';
 import { isValidZone, toLocalDateTime } from '@daycomb/core/time';
+
+beforeAll(() => {
+  // Reduces Node's Intl to what Hermes has on iOS.
+  const { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales } = Intl;
+  globalThis.Intl = { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales };
+  delete NumberFormat.prototype.formatToParts;
+  delete NumberFormat.prototype.formatRange;
+  jest.requireActual('@/platform/polyfills');
+});
 
 test.each([
   ['UTC', '2027-07-01T12:00:00'],
@@ -19,4 +28,12 @@ test('the polyfilled Intl gives London no offset in winter', () => {
 
 test('the polyfilled Intl rejects an unknown zone', () => {
   expect(isValidZone('Mars/Olympus')).toBe(false);
+});
+
+test('numbers keep the decimal separator of the locale', () => {
+  expect(getDecimalSeparator('de-DE')).toBe(',');
+});
+
+test('the time zones can be listed', () => {
+  expect(Intl.supportedValuesOf('timeZone')).toContain('Europe/London');
 });

@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { createPushGateway } from '@/platform/push';
 
+jest.useFakeTimers({ now: new Date('2030-01-01T09:00:00Z') });
+
 const push = createPushGateway();
 const reminder = {
   key: 'event 1',
@@ -23,6 +25,13 @@ test('schedules a reminder with a date trigger', async () => {
   expect(await Notifications.getAllScheduledNotificationsAsync()).toMatchObject([
     { content: { title: 'Dentist' }, trigger: { type: 'date', date: new Date(reminder.fireAt) } },
   ]);
+});
+
+test('shows a reminder at once if its time has passed', async () => {
+  await push.schedule({ ...reminder, fireAt: new Date().toISOString() });
+
+  const [{ trigger }] = await Notifications.getAllScheduledNotificationsAsync();
+  expect(trigger).toEqual({ channelId: 'reminder' });
 });
 
 test('cancels by the id that schedule returned', async () => {
@@ -53,4 +62,14 @@ test("reports the action's link when its button is tapped", async () => {
   emitResponse(createResponse(action.identifier, request));
 
   expect(listener.mock.calls).toEqual([['/done']]);
+});
+
+test('removes a tapped notification from the tray', async () => {
+  await push.schedule({ ...reminder, key: 'habit 2' });
+  const [request] = await Notifications.getAllScheduledNotificationsAsync();
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(createResponse('action', request));
+
+  push.onReceive(jest.fn());
+
+  expect(Notifications.dismissNotificationAsync).toHaveBeenLastCalledWith('habit 2');
 });

@@ -14,7 +14,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@react-native-firebase/crashlytics', () => ({
-  getCrashlytics: jest.fn(),
+  getCrashlytics: jest.fn(() => ({ isCrashlyticsCollectionEnabled: false })),
   recordError: jest.fn(),
 }));
 
@@ -60,7 +60,11 @@ jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   registerTaskAsync: jest.fn(async () => undefined),
 }));
-jest.mock('@react-native-community/datetimepicker', () => 'NativeDateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'NativeDateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(async () => true) },
+}));
 
 jest.mock('expo-notifications', () => {
   const requests = new Map();
@@ -74,6 +78,7 @@ jest.mock('expo-notifications', () => {
     getAllScheduledNotificationsAsync: async () => [...requests.values()],
     cancelScheduledNotificationAsync: async (identifier) => requests.delete(identifier),
     cancelAllScheduledNotificationsAsync: async () => requests.clear(),
+    dismissNotificationAsync: jest.fn(async () => undefined),
     dismissAllNotificationsAsync: jest.fn(),
     getPermissionsAsync: jest.fn(async () => ({ granted: true })),
     requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
@@ -85,3 +90,22 @@ jest.mock('expo-notifications', () => {
     addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   };
 });
+
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('react-native-pdf', () => ({ __esModule: true, default: jest.fn(() => null) }));
+
+// Skia draws only in a test file that selects its environment, which loads CanvasKit.
+jest.requireActual('@shopify/react-native-skia/jestSetup');
+
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  Camera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })) },
+}));
+
+// FlashList renders no row until it has measured its views.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+}));
