@@ -5,6 +5,36 @@ import typescriptEslint from 'typescript-eslint';
 const DEV_IMPORTS = ['**/dev/**', '@daycomb/dev', '@daycomb/dev/**'];
 const MOBILE_LAYERS = ['app', 'components', 'stores', 'services'];
 
+// Browsers and Node have these, but in Hermes they are missing or incomplete.
+const GLOBALS_MISSING_ON_PHONES = [
+  'Buffer',
+  'crypto',
+  'document',
+  'DOMParser',
+  'FinalizationRegistry',
+  'Iterator',
+  'localStorage',
+  'location',
+  'navigator',
+  'WebAssembly',
+  'window',
+];
+const STATIC_MEMBERS_MISSING_ON_PHONES = {
+  Array: ['fromAsync'],
+  Intl: ['DisplayNames', 'DurationFormat', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try', 'withResolvers'],
+};
+const METHODS_MISSING_ON_PHONES = [
+  'difference',
+  'formatToParts',
+  'intersection',
+  'isSubsetOf',
+  'toSorted',
+  'union',
+];
+
 function restrictImports({ files, ignores = [], group }) {
   const patterns = [{ group: [...group, ...DEV_IMPORTS], message: 'See docs/architecture.md.' }];
   return { files, ignores, rules: { 'no-restricted-imports': ['error', { patterns }] } };
@@ -50,4 +80,18 @@ export default defineConfig(
     }),
   ),
   restrictImports({ files: ['mobile/platform/**'], group: listDirectoryImports(['app']) }),
+  {
+    files: ['core/src/**', 'mobile/**/*.{ts,tsx}'],
+    ignores: ['mobile/test/**'],
+    rules: {
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_PHONES],
+      'no-restricted-properties': [
+        'error',
+        ...Object.entries(STATIC_MEMBERS_MISSING_ON_PHONES).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property })),
+        ),
+        ...METHODS_MISSING_ON_PHONES.map((property) => ({ property })),
+      ],
+    },
+  },
 );
