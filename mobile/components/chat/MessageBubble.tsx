@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GAP, INSET } from '@/constants/theme';
 import { retryUnsentMessage } from '@/stores/chat/messageActions';
 import type { DisplayedMessage } from '@/stores/chat/timeline';
@@ -75,9 +75,14 @@ export function MessageBubble(props: MessageBubbleProps) {
     </>
   );
   const footer = (
-    <Row gap={INSET} wraps style={styles.footer}>
+    <Row gap={INSET} wraps>
       <Reactions reactions={message.reactions} />
-      <Text size="caption" tone={refusal ? 'bad' : 'secondary'} align="right" style={styles.footer}>
+      <Text
+        size="caption"
+        tone={refusal ? 'bad' : 'secondary'}
+        align="right"
+        style={styles.growsInRow}
+      >
         {getStatus()}
       </Text>
     </Row>
@@ -122,7 +127,7 @@ export function MessageBubble(props: MessageBubbleProps) {
         onPress={openMenu}
         style={styles.menuButton}
       >
-        {footer}
+        <View style={styles.growsInRow}>{footer}</View>
         <Icon name="more" size={20} tone="secondary" />
       </Touchable>
       {refusal && (
@@ -141,7 +146,7 @@ export function MessageBubble(props: MessageBubbleProps) {
 const styles = StyleSheet.create({
   bubble: { alignSelf: 'flex-start', maxWidth: '84%', gap: 3, padding: INSET, paddingBottom: GAP },
   own: { alignSelf: 'flex-end' },
-  footer: { flexGrow: 1, flexShrink: 1 },
+  growsInRow: { flexGrow: 1, flexShrink: 1 },
   menuButton: { flexDirection: 'row', alignItems: 'center', gap: INSET, marginVertical: -GAP },
   retry: { marginVertical: GAP },
 });
