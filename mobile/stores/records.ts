@@ -14,17 +14,18 @@ import { ConnectionError, type ApiResponse } from '@/services/api/http';
 import { DEFAULT_COMMAND_LANE, sendCommand } from '@/services/sync/commands';
 import type { OutboxEntry } from '@/services/sync/outboxEntry';
 import { reportError } from './feedback';
+import { useFocusedStore } from './focusedStore';
 import { createId } from './runtime';
 import { getSession } from './session';
 
 /**
- * Derives a value from the local records, and renders again when a kind that `select` read changes.
+ * Derives a value from the local records, and renders again when what `select` read changes.
  * A stable `select` (a module function, or `useCallback`) also skips the work on other renders.
  */
 export function useRecords<Result>(select: (records: RecordReader) => Result): Result {
   const { records } = getSession().sync;
   const getResult = useMemo(() => records.createQuery(select), [records, select]);
-  return useSyncExternalStore(records.changed.subscribe, getResult);
+  return useFocusedStore(records.changed, getResult);
 }
 
 export function useRecord<Item extends SyncedRecord>(

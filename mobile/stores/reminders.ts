@@ -11,7 +11,7 @@ import { reportError } from './feedback';
 import { getFeatures, getNow, getServices } from './runtime';
 import { useSession } from './session';
 
-/** Lets the tap that changed a record be painted before the plan is computed. */
+/** Lets a tap be painted, and a burst of changes end, before the plan is computed. */
 const REFRESH_DELAY_MS = 200;
 
 export const useNotificationPermission = create(() => ({ isGranted: true }));
@@ -36,10 +36,8 @@ export function monitorReminders(session: Session): Unsubscribe {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleRefresh() {
-    timer ??= setTimeout(() => {
-      timer = undefined;
-      refreshReminders().catch(reportError);
-    }, REFRESH_DELAY_MS);
+    clearTimeout(timer);
+    timer = setTimeout(() => refreshReminders().catch(reportError), REFRESH_DELAY_MS);
   }
 
   scheduleRefresh();

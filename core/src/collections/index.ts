@@ -1,6 +1,6 @@
 /** Returns the value at `key`, first storing the result of `createValue` if there is none. */
 export function getOrCreate<Key, Value>(
-  map: Map<Key, Value>,
+  map: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown },
   key: Key,
   createValue: () => NoInfer<Value>,
 ): Value {
@@ -25,8 +25,10 @@ export function groupBy<Item, Key>(
 type SortKey = string | number;
 
 function compareKeys(firstKeys: SortKey[], secondKeys: SortKey[]): number {
-  for (const [index, firstKey] of firstKeys.entries()) {
-    const secondKey = secondKeys[index] ?? firstKey;
+  // An iterator here would be allocated for every comparison.
+  for (let index = 0; index < firstKeys.length; index++) {
+    const firstKey = firstKeys[index] ?? '';
+    const secondKey = secondKeys[index] ?? '';
     if (firstKey !== secondKey) return firstKey < secondKey ? -1 : 1;
   }
   return 0;
@@ -41,6 +43,11 @@ export function sortBy<Item>(
     .map((item) => ({ item, keys: getKeys.map((getKey) => getKey(item)) }))
     .sort((first, second) => compareKeys(first.keys, second.keys))
     .map(({ item }) => item);
+}
+
+/** Whether the lists hold the same objects in the same order. */
+export function areListsIdentical(first: readonly unknown[], second: readonly unknown[]): boolean {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
 }
 
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {

@@ -6,6 +6,7 @@ import {
   type SyncedRecord,
 } from '@daycomb/core/records';
 import { createEmitter } from '../emitter';
+import { createRecordQuery } from './recordQuery';
 
 /** Computes one pending write's changes from the records beneath it. */
 export type PendingWrite = (records: RecordReader) => Change[];
@@ -35,7 +36,9 @@ export class LocalRecords {
 
   /** Removes the overlay, applies `confirmedChanges`, and overlays `pendingWrites` in order. */
   rebase(confirmedChanges: FeedChange[], pendingWrites: PendingWrite[]): void {
-    for (const { kind, id, record } of [...this.hiddenValues.values(), ...confirmedChanges]) {
+    const confirmedValues = [...this.hiddenValues.values(), ...confirmedChanges];
+    if (confirmedValues.length === 0 && pendingWrites.length === 0) return;
+    for (const { kind, id, record } of confirmedValues) {
       this.records.set(kind, id, record ?? undefined);
       this.incrementVersion(kind);
     }
@@ -44,33 +47,8 @@ export class LocalRecords {
     this.changed.emit();
   }
 
-  /** Returns a getter that reruns `select` only after a change to a kind that it read. */
   createQuery<Result>(select: (records: RecordReader) => Result): () => Result {
-    const { records, versionsByKind } = this;
-    const readVersions = new Map<string, number | undefined>();
-    let cache: { result: Result } | undefined;
-
-    function trackKind(kindName: string): RecordReader {
-      readVersions.set(kindName, versionsByKind.get(kindName));
-      return records;
-    }
-    const trackingReader: RecordReader = {
-      get: (kind, id) => trackKind(kind.name).get(kind, id),
-      list: (kind) => trackKind(kind.name).list(kind),
-      listBy: (kind, field, value) => trackKind(kind.name).listBy(kind, field, value),
-      listByIndex: (index, key) => trackKind(index.kind.name).listByIndex(index, key),
-    };
-
-    return () => {
-      const isStale = [...readVersions].some(
-        ([kindName, version]) => versionsByKind.get(kindName) !== version,
-      );
-      if (!cache || isStale) {
-        readVersions.clear();
-        cache = { result: select(trackingReader) };
-      }
-      return cache.result;
-    };
+    return createRecordQuery(this.records, this.versionsByKind, select);
   }
 
   private applyPendingChanges(changes: Change[]): void {

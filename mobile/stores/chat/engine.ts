@@ -1,6 +1,6 @@
 import type { ConversationSummary } from '@daycomb/core/chat';
-import { useSyncExternalStore } from 'react';
 import type { ChatEngine } from '@/services/chat/chatEngine';
+import { useFocusedStore } from '../focusedStore';
 
 let chatEngine: ChatEngine | undefined;
 
@@ -15,5 +15,5 @@ export function getChatEngine(): ChatEngine {
 
 export function useSummaries(): ReadonlyMap<string, ConversationSummary> {
   const { summaries } = getChatEngine();
-  return useSyncExternalStore(summaries.changed.subscribe, () => summaries.all);
+  return useFocusedStore(summaries.changed, () => summaries.all);
 }

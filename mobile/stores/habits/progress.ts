@@ -1,3 +1,4 @@
+import { areListsIdentical } from '@daycomb/core/collections';
 import {
   computeHabitProgress,
   habitLogKind,
@@ -17,10 +18,6 @@ interface CachedProgress {
 
 const progressCache = new WeakMap<Habit, CachedProgress>();
 
-function areLogsIdentical(first: HabitLog[], second: HabitLog[]): boolean {
-  return first.length === second.length && first.every((log, index) => log === second[index]);
-}
-
 /** The selector returns the same object until its habit changes, so a tick recounts only one. */
 export function useProgressSelector(): (records: RecordReader, habit: Habit) => HabitProgress {
   const today = useClock((clock) => clock.today);
@@ -30,7 +27,7 @@ export function useProgressSelector(): (records: RecordReader, habit: Habit) => 
       const logs = records.listBy(habitLogKind, 'habitId', habit.id);
       const calendarKey = `${today} ${firstWeekday}`;
       const cached = progressCache.get(habit);
-      if (cached?.calendarKey === calendarKey && areLogsIdentical(cached.logs, logs)) {
+      if (cached?.calendarKey === calendarKey && areListsIdentical(cached.logs, logs)) {
         return cached.progress;
       }
       const progress = computeHabitProgress(habit, logs, today, firstWeekday);
