@@ -1,6 +1,7 @@
-import { Activity, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ListsBar } from '@/components/lists/ListsBar';
 import { Screen } from '@/components/ui/Screen';
+import { SegmentContent } from '@/components/ui/SegmentContent';
 import { openNewCountdown } from '@/stores/countdowns/countdowns';
 import { openNewHabit } from '@/stores/habits/actions';
 import { LISTS_SEGMENTS, useListsSegment, type ListsSegment } from '@/stores/lists/segment';
@@ -22,16 +23,15 @@ const SEGMENTS: Record<ListsSegment, { content: ReactElement; onAdd(): void }> =
   countdowns: { content: <CountdownsSegment />, onAdd: openNewCountdown },
 };
 
-/** A hidden segment keeps its rows mounted, because mounting them is most of the cost of a switch. */
 export function ListsScreen() {
   const { segment } = useListsSegment();
   const { onAdd } = SEGMENTS[segment];
   return (
     <Screen scrolls={false} footer={<ListsBar segment={segment} onAdd={onAdd} />}>
       {LISTS_SEGMENTS.map((name) => (
-        <Activity key={name} mode={name === segment ? 'visible' : 'hidden'}>
+        <SegmentContent key={name} isSelected={name === segment}>
           {SEGMENTS[name].content}
-        </Activity>
+        </SegmentContent>
       ))}
     </Screen>
   );

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { SearchInput } from '@/components/ui/SearchInput';
+import { SegmentContent } from '@/components/ui/SegmentContent';
 import { Segments } from '@/components/ui/Segments';
 import { assertWriteAccess } from '@/stores/business/membership';
 import { askChoice } from '@/stores/dialog';
@@ -48,6 +49,7 @@ export function BusinessHome({ membership }: Props) {
   const { sectionName, query } = listState;
   const filter = getFilter(listState);
   const section = SECTIONS[sectionName];
+  const sectionNames = listSectionNames(isAdmin);
 
   async function chooseFilter() {
     const chosenFilter = await askChoice({
@@ -62,10 +64,20 @@ export function BusinessHome({ membership }: Props) {
     return section.openNewItem(business.id);
   }
 
+  function renderSection(name: SectionName) {
+    const isSelected = name === deferredListState.sectionName;
+    const sectionState = isSelected ? deferredListState : { sectionName: name, query: '' };
+    return (
+      <SegmentContent key={name} isSelected={isSelected}>
+        <SectionList membership={membership} {...sectionState} />
+      </SegmentContent>
+    );
+  }
+
   const footer = (
     <>
       <Segments
-        options={listSectionNames(isAdmin).map((value) => ({
+        options={sectionNames.map((value) => ({
           value,
           label: t(`business.home.sections.${value}`),
         }))}
@@ -98,7 +110,7 @@ export function BusinessHome({ membership }: Props) {
   );
   return (
     <Screen scrolls={false} footer={footer}>
-      <SectionList membership={membership} {...deferredListState} />
+      {sectionNames.map(renderSection)}
     </Screen>
   );
 }
