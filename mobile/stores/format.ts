@@ -1,3 +1,4 @@
+import { getOrCreate } from '@daycomb/core/collections';
 import {
   addDays,
   toLocalDate,
@@ -14,6 +15,7 @@ import { useClock, useLocale } from './clock';
 
 const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH', 'PR', 'GU', 'VI', 'AS', 'MP', 'FM', 'MH'];
 const A_SUNDAY = '2023-01-01';
+const MAX_CACHED_TEXT_COUNT = 5000;
 
 /** The date-fns pattern of each style: day first, then month first. */
 const DATE_PATTERNS = {
@@ -39,14 +41,24 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' | ');
 }
 
+const formattedTexts = new Map<string, string>();
+
+/** Cached, because date-fns parses `pattern` at every call and rows repeat the same dates. */
+function formatWithPattern(isoText: string, pattern: string): string {
+  if (formattedTexts.size > MAX_CACHED_TEXT_COUNT) formattedTexts.clear();
+  return getOrCreate(formattedTexts, `${isoText} ${pattern}`, () =>
+    format(parseISO(isoText), pattern),
+  );
+}
+
 /** 0 is Sunday. */
 function formatWeekday(weekday: number, width: 'narrow' | 'short' | 'long' = 'short'): string {
   const pattern = { narrow: 'EEEEE', short: 'EEE', long: 'EEEE' }[width];
-  return format(parseISO(addDays(A_SUNDAY, weekday)), pattern);
+  return formatWithPattern(addDays(A_SUNDAY, weekday), pattern);
 }
 
 function formatMonth(date: LocalDate): string {
-  return format(parseISO(date), 'MMMM yyyy');
+  return formatWithPattern(date, 'MMMM yyyy');
 }
 
 /** 1 h 30 min */
@@ -66,12 +78,12 @@ function createFormatter(locale: LocaleSettings, currentYear: string) {
     const [pattern, yearPattern] = isMonthFirst(locale)
       ? [monthFirstPattern, ', yyyy']
       : [dayFirstPattern, ' yyyy'];
-    return format(parseISO(date), date.startsWith(currentYear) ? pattern : pattern + yearPattern);
+    return formatWithPattern(date, date.startsWith(currentYear) ? pattern : pattern + yearPattern);
   }
 
   /** Takes `HH:mm`. */
   function formatTimeOfDay(time: string): string {
-    return locale.uses24HourClock ? time : format(parseISO(`${A_SUNDAY}T${time}`), 'h:mm a');
+    return locale.uses24HourClock ? time : formatWithPattern(`${A_SUNDAY}T${time}`, 'h:mm a');
   }
 
   function formatTime(instant: Instant): string {

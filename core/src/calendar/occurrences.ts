@@ -79,13 +79,23 @@ export function listOccurrences(
   }
   const latestStart = `${lastDate}T23:59:59`;
 
+  function isWithinDates(occurrence: Occurrence, localStart: LocalDateTime): boolean {
+    return (
+      localStart <= latestStart &&
+      (firstDate <= localStart || getEarliestStart(occurrence) <= localStart)
+    );
+  }
+
+  if (!isSeries(event)) {
+    const occurrence = { ...event, originalStart: getLocalStart(event) };
+    return isWithinDates(occurrence, occurrence.originalStart) ? [occurrence] : [];
+  }
   const scheduled = listScheduledStarts(event, getEarliestStart(event), latestStart)
     .filter((start) => event.exceptions[start] === undefined)
     .map((start) => buildOccurrence(event, start));
-  const overridden = listOverriddenOccurrences(event).filter((occurrence) => {
-    const start = getLocalStart(occurrence);
-    return getEarliestStart(occurrence) <= start && start <= latestStart;
-  });
+  const overridden = listOverriddenOccurrences(event).filter((occurrence) =>
+    isWithinDates(occurrence, getLocalStart(occurrence)),
+  );
   return [...scheduled, ...overridden];
 }
 

@@ -15,6 +15,7 @@ import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Column } from '../common/Layout';
 import { EmptyState } from '../ui/EmptyState';
+import { DRAW_DISTANCE } from '../ui/List';
 import { RemoteState } from '../ui/RemoteState';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
@@ -113,6 +114,7 @@ export function MessageList({ conversationId, isGroup, isRequest, initialSeq, re
         key={position.key}
         ref={listRef}
         data={messages}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={getMessageKey}
         getItemType={({ kind }) => kind}
         renderItem={({ item, index }) => (

@@ -1,5 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { GAP } from '@/constants/theme';
+import { memoizeStyle } from './memoizeStyle';
 
 type Props = ViewProps & {
   gap?: number;
@@ -9,12 +10,17 @@ type Props = ViewProps & {
 };
 
 export function Column({ gap = GAP, fills, align, style, ...props }: Props) {
-  return <View style={[{ gap, alignItems: align }, fills && styles.fills, style]} {...props} />;
+  return <View style={[getVariantStyle(gap, align), fills && styles.fills, style]} {...props} />;
 }
 
 export function Row({ align = 'center', wraps, style, ...props }: Props & { wraps?: boolean }) {
   return <Column align={align} style={[styles.row, wraps && styles.wraps, style]} {...props} />;
 }
+
+const getVariantStyle = memoizeStyle((gap: number, alignItems: Props['align']) => ({
+  gap,
+  alignItems,
+}));
 
 const styles = StyleSheet.create({
   fills: { flex: 1 },

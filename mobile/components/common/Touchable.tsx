@@ -9,6 +9,7 @@ import {
 import { MIN_TARGET_SIZE, RADIUS, type Fill } from '@/constants/theme';
 import { runAction } from '@/stores/feedback';
 import { usePalette } from '@/stores/theme';
+import { memoizeStyle } from './memoizeStyle';
 
 export type TouchableProps = Omit<
   PressableProps,
@@ -51,7 +52,7 @@ export function Touchable({
       onLongPress={onLongPress && (() => runAction(onLongPress))}
       style={({ pressed }) => [
         styles.touchable,
-        isOutlined && { borderWidth: 1, borderColor: palette.outline },
+        isOutlined && getOutlineStyle(palette.outline),
         fill && { backgroundColor: palette[fill] },
         style,
         (pressed || isBusy || props.disabled) && styles.dimmed,
@@ -60,6 +61,8 @@ export function Touchable({
     />
   );
 }
+
+const getOutlineStyle = memoizeStyle((borderColor: string) => ({ borderWidth: 1, borderColor }));
 
 const styles = StyleSheet.create({
   touchable: {

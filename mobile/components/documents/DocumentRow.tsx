@@ -4,6 +4,7 @@ import {
   getDocumentStatus,
   type BusinessDocument,
 } from '@daycomb/core/documents';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openDocument } from '@/stores/documents/actions';
 import {
@@ -29,7 +30,7 @@ type Props = {
 };
 
 /** Shows what is still to pay of an unpaid invoice, and the total of any other document. */
-export function DocumentRow({ document, hidesClient, detail }: Props) {
+export const DocumentRow = memo(function DocumentRow({ document, hidesClient, detail }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { formatMoney } = useMoneyFormatter();
@@ -64,6 +65,6 @@ export function DocumentRow({ document, hidesClient, detail }: Props) {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ amount: { maxWidth: '50%' } });

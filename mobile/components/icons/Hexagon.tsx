@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { HEXAGON_PATH } from '@/constants/iconPaths';
@@ -14,7 +15,7 @@ type Props = {
   color?: string;
 };
 
-export function Hexagon({ variant, size = 22, color }: Props) {
+export const Hexagon = memo(function Hexagon({ variant, size = 22, color }: Props) {
   const palette = usePalette();
   const markColor = color ? getMarkColor(color, palette) : palette.outline;
   return (
@@ -27,6 +28,6 @@ export function Hexagon({ variant, size = 22, color }: Props) {
       />
     </Svg>
   );
-}
+});
 
 const styles = StyleSheet.create({ hexagon: { flexShrink: 0 } });

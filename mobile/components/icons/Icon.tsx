@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { ICON_PATHS, type IconName } from '@/constants/iconPaths';
@@ -9,7 +10,7 @@ const STROKE_WIDTH = 1.1;
 
 type Props = { name: IconName; size?: number; tone?: Tone };
 
-export function Icon({ name, size = GRID_SIZE, tone = 'text' }: Props) {
+export const Icon = memo(function Icon({ name, size = GRID_SIZE, tone = 'text' }: Props) {
   const palette = usePalette();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" style={styles.icon} aria-hidden>
@@ -22,6 +23,6 @@ export function Icon({ name, size = GRID_SIZE, tone = 'text' }: Props) {
       />
     </Svg>
   );
-}
+});
 
 const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -3,6 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GAP } from '@/constants/theme';
 
+/** Points rendered beyond each edge of a list. FlashList's own default varies by platform. */
+export const DRAW_DISTANCE = 250;
+
 // FlashList would keep the old first row in view, hiding a row added above it.
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -32,6 +35,7 @@ export function List<Item>({ items, getKey, renderItem, header, empty, ...props 
   return (
     <FlashList
       data={items}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getKey}
       renderItem={({ item }) => renderItem(item)}
       ItemSeparatorComponent={Separator}

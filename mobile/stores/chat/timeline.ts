@@ -7,7 +7,7 @@ import {
   type Message,
   type NewMessage,
 } from '@daycomb/core/chat';
-import { groupBy } from '@daycomb/core/collections';
+import { getOrCreate, groupBy } from '@daycomb/core/collections';
 import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { EDIT_TRANSPORT, MESSAGE_TRANSPORT, type EditPayload } from '@/services/chat/senders';
 import type { Timeline } from '@/services/chat/timelines';
@@ -51,21 +51,25 @@ function overlayEdits(messages: Message[], entries: OutboxEntry<EditPayload>[]):
   });
 }
 
+const unsentMessages = new WeakMap<OutboxEntry, DisplayedMessage>();
+
+/** The same object while `outboxEntry` is unchanged, so that a send renders only its own row. */
+function getUnsentMessage(outboxEntry: OutboxEntry<NewMessage>): DisplayedMessage {
+  const { id, payload, createdAt: sentAt } = outboxEntry;
+  return getOrCreate(unsentMessages, outboxEntry, () => ({
+    ...createMessage(payload, { id, seq: 0, senderId: getSession().userId, sentAt }),
+    outboxEntry,
+  }));
+}
+
 /** Leaves out a message whose ack was lost but which a catch-up has since fetched. */
 function listUnsentMessages(
   held: Message[],
   entries: OutboxEntry<NewMessage>[],
 ): DisplayedMessage[] {
-  const senderId = getSession().userId;
   return entries
     .filter(({ id }) => !held.some(({ clientId }) => clientId === id))
-    .map((outboxEntry) => {
-      const { id, payload, createdAt } = outboxEntry;
-      return {
-        ...createMessage(payload, { id, seq: 0, senderId, sentAt: createdAt }),
-        outboxEntry,
-      };
-    });
+    .map(getUnsentMessage);
 }
 
 function useTimeline<Value>(conversationId: string, select: (timeline?: Timeline) => Value): Value {

@@ -1,5 +1,6 @@
 import { clientKind, type Job } from '@daycomb/core/business';
 import { toLocalDate, type Instant } from '@daycomb/core/time';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '@/components/common/Layout';
 import { Text } from '@/components/common/Text';
@@ -13,7 +14,7 @@ import { JobStatusChip } from './JobStatusChip';
 
 type Props = { job: Job; showsClient?: boolean };
 
-export function JobRow({ job, showsClient = true }: Props) {
+export const JobRow = memo(function JobRow({ job, showsClient = true }: Props) {
   const { formatDate, formatTime } = useFormatter();
   const zone = useLocale((locale) => locale.zone);
   const today = useClock((clock) => clock.today);
@@ -48,6 +49,6 @@ export function JobRow({ job, showsClient = true }: Props) {
       onPress={() => openScreen('Job', { id: job.id })}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ start: { minWidth: 48, maxWidth: '30%' } });
