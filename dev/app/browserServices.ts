@@ -86,7 +86,7 @@ export const browserServices: Services = {
   files: browserFiles,
   clipboard: { copy: setStringAsync },
   haptics: { confirm: () => Promise.resolve() },
-  splashScreen: { hide: () => performance.mark('first-screen') },
+  splashScreen: { hide: () => undefined },
   DateTimePicker: BrowserDateTimePicker,
   ...businessServices,
   ...documentsServices,
