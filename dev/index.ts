@@ -4,11 +4,13 @@ import { enableScreens } from 'react-native-screens';
 import { startApp } from '@/app/startApp';
 import { browserServices } from './app/browserServices';
 import { DevApp } from './app/DevApp';
+import { keepHiddenScreenLayout } from './app/hiddenScreens';
 
 // The sign-in page redirects its pop-up here, which only has to hand the code to its opener.
 if (maybeCompleteAuthSession().type !== 'success') {
   // Off by default in a browser, where inactive tabs would then stay visible.
   enableScreens();
+  keepHiddenScreenLayout();
   startApp(browserServices);
   registerRootComponent(DevApp);
 }

@@ -181,3 +181,15 @@ test('a long list scrolls to a to-do that arrived while another segment was show
     await expect(getCheckbox('Newest')).toBeInViewport({ timeout: 1000 });
   }).toPass();
 });
+
+test('a long list mounts no more rows while its tab is hidden', async () => {
+  for (let number = 1; number <= 60; number++) await createTodo(`Errand ${number}`);
+  await phone.tapTab('Lists');
+  await expect(phone.getText('60 to do')).toBeVisible();
+
+  await phone.tapTab('Today');
+  await phone.tapTab('Calendar');
+
+  const mountedRows = phone.page.getByRole('checkbox', { name: 'Errand', includeHidden: true });
+  expect(await mountedRows.count()).toBeLessThan(30);
+});
