@@ -1,6 +1,6 @@
-import { layOutBars, type CalendarEntry } from '@daycomb/core/calendar';
+import { layOutBars, type CalendarEntry, type EntryBar } from '@daycomb/core/calendar';
 import { listDates, type LocalDate } from '@daycomb/core/time';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getMarkColor } from '@/constants/theme';
@@ -19,12 +19,20 @@ const BAR_ROW_HEIGHT = 6;
 /** The gap at each end of a bar, as a fraction of a day's width. */
 const BAR_INSET = 0.14;
 
+type BarProps = Omit<EntryBar, 'entry'> & { color: string };
+
+const Bar = memo(function Bar({ color, rowIndex, ...dayIndexes }: BarProps) {
+  const backgroundColor = getMarkColor(color, usePalette());
+  const top = FIRST_BAR_TOP + rowIndex * BAR_ROW_HEIGHT;
+  const extent = getBarExtent(dayIndexes, DAYS_PER_WEEK, BAR_INSET);
+  return <View style={[styles.bar, extent, { top, backgroundColor }]} />;
+});
+
 type Props = { firstDate: LocalDate; selectedDate: LocalDate; entries: CalendarEntry[] };
 
 /** One week of the month grid, with a thin bar for each of a day's first entries. */
 export function MonthWeekRow({ firstDate, selectedDate, entries }: Props) {
   const { t } = useTranslation();
-  const palette = usePalette();
   const { formatDate } = useFormatter();
   const { zone } = useLocale();
   const bars = useMemo(
@@ -52,18 +60,8 @@ export function MonthWeekRow({ firstDate, selectedDate, entries }: Props) {
       ))}
       {bars
         .filter(({ rowIndex }) => rowIndex < MAX_BAR_ROW_COUNT)
-        .map((bar, index) => (
-          <View
-            key={index}
-            style={[
-              styles.bar,
-              getBarExtent(bar, DAYS_PER_WEEK, BAR_INSET),
-              {
-                top: FIRST_BAR_TOP + bar.rowIndex * BAR_ROW_HEIGHT,
-                backgroundColor: getMarkColor(bar.entry.color, palette),
-              },
-            ]}
-          />
+        .map(({ entry, ...position }, index) => (
+          <Bar key={index} color={entry.color} {...position} />
         ))}
     </Row>
   );

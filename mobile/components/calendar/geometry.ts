@@ -15,7 +15,7 @@ export function convertMinutesToPoints(minuteCount: number): number {
 
 /** `inset` shortens each end by that fraction of a day's width. */
 export function getBarExtent(
-  { firstDayIndex, lastDayIndex }: EntryBar,
+  { firstDayIndex, lastDayIndex }: Pick<EntryBar, 'firstDayIndex' | 'lastDayIndex'>,
   dayCount: number,
   inset = 0,
 ) {
