@@ -1,6 +1,7 @@
 import { JOB_FILTERS, type JobFilter } from '@daycomb/core/business';
 import { t } from 'i18next';
 import { DocumentList } from '@/components/documents/DocumentList';
+import { OwedRow } from '@/components/documents/OwedRow';
 import { openNewDocument } from '@/stores/documents/actions';
 import { DOCUMENT_FILTERS, formatDocumentFilter } from '@/stores/documents/filters';
 import { openScreen } from '@/stores/navigation';
@@ -34,7 +35,19 @@ export const SECTIONS = {
   jobs: defineSection({
     filters: JOB_FILTERS,
     formatFilter: formatJobFilter,
-    renderList: (props) => <JobList {...props} />,
+    renderList: ({ header, ...props }) => (
+      <JobList
+        {...props}
+        header={
+          <>
+            {header}
+            {props.membership.isAdmin && !props.query && (
+              <OwedRow businessId={props.membership.business.id} />
+            )}
+          </>
+        }
+      />
+    ),
     openNewItem: (businessId) => openScreen('JobEditor', { businessId }),
   }),
   quote: defineDocumentSection('quote'),
