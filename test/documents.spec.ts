@@ -176,3 +176,29 @@ test('one tap on Business home mails a reminder for an overdue invoice', async (
     .poll(() => stack.standIns.mailbox.listMail(business.clientEmail))
     .toMatchObject([{ subject: 'Reminder: Invoice INV-0001 from Bright Sparks' }]);
 });
+
+test('Undo stops a reminder from being mailed', async ({ stack, openPhone }) => {
+  const business = await createTestBusiness(stack);
+  await business.createSent({ dueDate: getRelativeDate(-40) });
+  const phone = await openPhone(business.owner, { now: new Date().toISOString() });
+  await openSection(phone, 'Invoices');
+  await phone.tapButton('Remind about INV-0001');
+  await phone.tapButton('Undo');
+  await phone.page.clock.fastForward('00:10');
+  await phone.restartApp();
+
+  await openSection(phone, 'Invoices');
+  await expect(phone.getButton('Remind about INV-0001')).toBeVisible();
+  expect(stack.standIns.mailbox.listMail(business.clientEmail)).toEqual([]);
+});
+
+test('Business home shows what is owed above the jobs', async ({ stack, openPhone }) => {
+  const business = await createTestBusiness(stack);
+  await business.createSent({ dueDate: getRelativeDate(-40) });
+  await business.createSent({ dueDate: getRelativeDate(10) });
+  const phone = await openPhone(business.owner);
+  await phone.tapTab('Business');
+  await phone.tapButton('Owed to you £100.00 overdue £200.00');
+
+  await expect(phone.getButton('Remind about INV-0001')).toBeVisible();
+});

@@ -2,6 +2,7 @@ import { Refusal } from '@daycomb/core/errors';
 import { t } from 'i18next';
 import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
+import { FADE_DURATION_MS } from '@/constants/theme';
 import { ConnectionError } from '@/services/api/http';
 import { openLink } from './navigation';
 import { getServices } from './runtime';
@@ -23,6 +24,17 @@ export function showNotice(notice: Notice): void {
 /** Confirms what was just done, with a button that reverses it. */
 export function showUndoNotice(message: string, undo: () => unknown): void {
   showNotice({ message, action: { label: t('common.undo'), onPress: undo } });
+}
+
+/**
+ * Announces an irreversible action before it runs. Resolves to true if the user taps Undo, and to
+ * false once the notice has gone.
+ */
+export function waitForUndo(message: string): Promise<boolean> {
+  return new Promise((resolve) => {
+    showUndoNotice(message, () => resolve(true));
+    setTimeout(() => resolve(false), NOTICE_DURATION_MS + 2 * FADE_DURATION_MS);
+  });
 }
 
 /** Sends an error to the crash reporter, unless it is a refusal or a lost connection. */

@@ -15,7 +15,7 @@ import { ConnectionError } from '@/services/api/http';
 import type { LocalFile } from '@/services/interfaces/device';
 import { DEFAULT_COMMAND_LANE } from '@/services/sync/commands';
 import { askChoice, type DialogOption } from '../dialog';
-import { copyText, showNotice } from '../feedback';
+import { copyText, waitForUndo } from '../feedback';
 import { getFormatter, joinDetails } from '../format';
 import { getMoneyFormatter } from '../money/format';
 import { openScreen } from '../navigation';
@@ -99,15 +99,15 @@ export async function mailDocument(
   }
 }
 
-/** Mails a reminder at once, or opens the mail form if no working address is known. */
+/** Mails a reminder unless it is undone, or opens the mail form if no working address is known. */
 export async function remindClient(invoice: BusinessDocument): Promise<void> {
   const to = getRecords().get(clientKind, invoice.clientId)?.email;
   if (!to || invoice.mail?.status === 'failed') {
     openScreen('MailDocument', { id: invoice.id, isReminder: true });
     return;
   }
-  await mailDocument(invoice, { to }, true);
-  showNotice({ message: t('documents.mail.reminder.queued', { to }) });
+  const isUndone = await waitForUndo(t('documents.mail.reminder.queued', { to }));
+  if (!isUndone) await mailDocument(invoice, { to }, true);
 }
 
 export async function copyClientLink(id: string): Promise<void> {
