@@ -164,6 +164,17 @@ test.describe('notifications', () => {
     await expectTabBadge(phone, 0);
   });
 
+  test('reading a conversation dismisses it on every device', async ({ stack, openPhone }) => {
+    const { ada, ben, conversationId } = await createContacts(stack);
+    const phone = await openPhone(ben);
+    await expectTabBadge(phone, 1);
+    await sendTextAs(ada, conversationId, 'Dinner is ready');
+    await expect(phone.notifications).toContainText('Dinner is ready');
+
+    await openChat(await openPhone(ben), 'Ada');
+    await expect(phone.notifications).toHaveCount(0);
+  });
+
   test('the conversation on screen raises none', async ({ stack, openPhone }) => {
     const { ada, ben, conversationId } = await createContacts(stack);
     const phone = await openPhone(ben);

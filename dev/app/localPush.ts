@@ -54,6 +54,7 @@ export function createLocalPushGateway(): PushGateway {
       return reminder.key;
     },
     cancel: async (notificationId) => writePending(excludeKey(readPending(), notificationId)),
+    dismiss: async (key) => closeNotification(key),
     async clear() {
       writePending([]);
       useDeliveredNotifications.setState({ notifications: [] });

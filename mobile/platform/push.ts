@@ -69,6 +69,7 @@ export function createPushGateway(): PushGateway {
     isPermitted: async () => (await Notifications.getPermissionsAsync()).granted,
     schedule: scheduleNotification,
     cancel: (notificationId) => Notifications.cancelScheduledNotificationAsync(notificationId),
+    dismiss: (key) => Notifications.dismissNotificationAsync(key),
     async clear() {
       await Notifications.cancelAllScheduledNotificationsAsync();
       await Notifications.dismissAllNotificationsAsync();

@@ -28,6 +28,8 @@ export class Summaries {
   /** By conversation id. Replaced, never mutated. */
   all: ReadonlyMap<string, ConversationSummary> = new Map();
   readonly changed = createEmitter();
+  /** Emits the id of a conversation whose unread count has dropped to 0, on any device. */
+  readonly read = createEmitter<string>();
   readonly loaded: Promise<void>;
   private readonly storage: ConversationStorage<ConversationSummary>;
 
@@ -128,6 +130,7 @@ export class Summaries {
       hasChanged = true;
       all.set(lastMessage.conversationId, summary);
       this.storage.write(lastMessage.conversationId, summary).catch(this.listeners.onError);
+      if (previous?.unreadCount && unreadCount === 0) this.read.emit(lastMessage.conversationId);
       const isNew = lastMessage.seq > (previous?.lastMessage.seq ?? 0);
       if (isNew && unreadCount > 0 && this.countsAsUnread(lastMessage))
         unreadSummaries.push(summary);

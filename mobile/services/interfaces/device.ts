@@ -46,6 +46,8 @@ export interface PushGateway {
   /** Resolves to the notification id. A notice is shown at once. */
   schedule(reminder: Reminder): Promise<string>;
   cancel(notificationId: string): Promise<void>;
+  /** Removes the delivered notification with this reminder `key`, if there is one. */
+  dismiss(key: string): Promise<void>;
   /** Removes every pending and delivered notification. */
   clear(): Promise<void>;
   /** Reports the link of each notification that the user taps, including one that launched the app. */
@@ -101,7 +103,7 @@ export interface FileService {
     request: TransferRequest,
     onProgress?: (fraction: number) => void,
   ): Promise<HttpResponse>;
-  /** Saves a response as a temporary file. Rejects for an error status. */
+  /** Saves a response as a temporary file. Rejects with a `DownloadStatusError` for an error status. */
   download(request: TransferRequest, name: string): Promise<LocalFile>;
 }
 

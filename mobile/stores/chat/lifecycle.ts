@@ -10,7 +10,7 @@ import { getServices } from '../runtime';
 import { EMPTY_DRAFT, loadDrafts, updateDraft } from './drafts';
 import { setChatEngine } from './engine';
 import { discardUnsentMessage } from './messageActions';
-import { monitorGroupInvitations, notifyOfMessage } from './notifications';
+import { dismissChatNotification, monitorGroupInvitations, notifyOfMessage } from './notifications';
 import { monitorTyping } from './typing';
 
 /** Returns the text of a refused edit to the composer, and drops every refused edit. */
@@ -45,6 +45,8 @@ export function startChat(session: Session): Unsubscribe {
   return combineUnsubscribes([
     engine.start(),
     engine.removed.subscribe((conversationId) => discardUnsentContent(outbox, conversationId)),
+    engine.removed.subscribe(dismissChatNotification),
+    engine.summaries.read.subscribe(dismissChatNotification),
     outbox.refused.subscribe(() => recoverRefusedEdits(outbox)),
     monitorTyping(session),
     monitorGroupInvitations(session),

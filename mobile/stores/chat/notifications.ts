@@ -14,18 +14,27 @@ import { reportError } from '../feedback';
 import { joinDetails } from '../format';
 import { getRecords, getUser } from '../records';
 import { showNotification } from '../reminders';
+import { getServices } from '../runtime';
 import { useSession } from '../session';
 import { getConversationTitle, getMemberName, getMessagePreview } from './conversations';
 import { isConversationOnScreen } from './reading';
 
 /** One key for each conversation, so that a newer notification replaces the older. */
+function getNotificationKey(conversationId: string): string {
+  return `chat/${conversationId}`;
+}
+
+export function dismissChatNotification(conversationId: string): void {
+  getServices().push.dismiss(getNotificationKey(conversationId)).catch(reportError);
+}
+
 async function notify(membership: Membership, detail: string | false, body: string) {
   const { conversationId, status, isMuted } = membership;
   const conversation = getRecords().get(conversationKind, conversationId);
   const isSilentRequest = status !== 'active' && getUser().messagePolicy !== 'everyone';
   if (!conversation || isMuted || isSilentRequest || isConversationOnScreen(conversationId)) return;
   await showNotification({
-    key: `chat/${conversationId}`,
+    key: getNotificationKey(conversationId),
     title: joinDetails(getConversationTitle(getRecords(), conversation), detail),
     body,
     link: `/conversations/${conversationId}`,
@@ -69,6 +78,10 @@ export function monitorGroupInvitations({ sync }: Session): Unsubscribe {
   return sync.pullStatusChanged.subscribe((status) => {
     if (status !== 'idle') return;
     const knownIds = invitations.map(({ id }) => id);
+    for (const { id, conversationId } of invitations) {
+      const isAnswered = records.get(membershipKind, id)?.status !== 'pending';
+      if (isAnswered) dismissChatNotification(conversationId);
+    }
     invitations = listInvitations();
     for (const invitation of invitations.filter(({ id }) => !knownIds.includes(id))) {
       const name = getMemberName(records, invitation.invitedById);
