@@ -122,3 +122,17 @@ test('moving out: the archive is offered before a Free account is deleted', asyn
 
   expect(String(files['to-dos.csv'])).toContain('Order bulbs');
 });
+
+test("moving out: a refused export shows the server's reason", async ({ openPhone, stack }) => {
+  const error = { code: 'rate_limited', message: 'Too many exports. Try again later.' };
+  const phone = await openPhone(await stack.createUser());
+  await phone.page.route('**/exports/account.zip', (route) =>
+    route.fulfill({ status: 429, json: { error } }),
+  );
+
+  await phone.tapButton('Settings');
+  await phone.tapButton('Export my account');
+  await phone.tapButton('Export everything');
+
+  await expect(phone.getText(error.message)).toBeVisible();
+});

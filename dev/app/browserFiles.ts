@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { pickFile } from '@/platform/pickFile';
+import { DownloadStatusError } from '@/services/api/http';
 import type { FileService, LocalFile } from '@/services/interfaces/device';
 
 export function createLocalFile(blob: Blob, name: string): LocalFile {
@@ -27,7 +28,12 @@ export const browserFiles: FileService = {
     return { status: response.status, headers: response.headers, body: response.data };
   },
   async download({ url, headers }, name) {
-    const { data } = await axios.get<Blob>(url, { headers, responseType: 'blob' });
+    const { status, data } = await axios.get<Blob>(url, {
+      headers,
+      responseType: 'blob',
+      validateStatus: null,
+    });
+    if (status >= 400) throw new DownloadStatusError(status);
     return createLocalFile(data, name);
   },
 };

@@ -2,6 +2,7 @@ import type { SessionTokens } from '@daycomb/core/accounts';
 import { Refusal } from '@daycomb/core/errors';
 import type { FileService, HttpResponse, LocalFile, TransferRequest } from '../interfaces/device';
 import {
+  DownloadStatusError,
   postWithoutToken,
   readResponse,
   sendJsonRequest,
@@ -62,11 +63,15 @@ export class ApiClient {
   }
 
   async download(path: string, name: string): Promise<LocalFile> {
-    // A failed native download reports no status, so an expired token could not be detected.
+    // A fresh access token rules out a 401, so the download needs no second attempt.
     await this.refreshTokens(this.accessToken);
-    return this.options.files
-      .download(this.createRequest(path, {}), name)
-      .catch(throwConnectionError);
+    try {
+      return await this.options.files.download(this.createRequest(path, {}), name);
+    } catch (error) {
+      // Repeating a refused request as JSON throws its `Refusal`, with the server's message.
+      if (error instanceof DownloadStatusError && error.status < 500) await this.get(path);
+      return throwConnectionError(error);
+    }
   }
 
   /** Replaces `expiredAccessToken`. Any number of callers share one refresh. */

@@ -11,6 +11,15 @@ export class ConnectionError extends Error {
   override name = 'ConnectionError';
 }
 
+/** A download was answered with an error status. A native download does not expose that body. */
+export class DownloadStatusError extends Error {
+  override name = 'DownloadStatusError';
+
+  constructor(readonly status: number) {
+    super(`Download failed with status ${status}`);
+  }
+}
+
 export interface ApiResponse<Body> {
   body: Body;
   /** The feed position after a write, or 0. */
