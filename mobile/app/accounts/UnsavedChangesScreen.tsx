@@ -8,11 +8,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { HeaderCard } from '@/components/ui/HeaderCard';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
-import { COMMAND_TRANSPORT } from '@/services/sync/commands';
+import { COMMAND_TRANSPORT, type CommandPayload } from '@/services/sync/commands';
 import type { OutboxEntry } from '@/services/sync/outboxEntry';
 import { listTypedText } from '@/services/sync/typedText';
 import { copyText } from '@/stores/feedback';
-import { useFormatter } from '@/stores/format';
+import { joinDetails, useFormatter } from '@/stores/format';
 import { useOutboxEntries } from '@/stores/records';
 import { getSession } from '@/stores/session';
 
@@ -23,9 +23,15 @@ function RefusedChange({ entry }: Props) {
   const { formatDateTime } = useFormatter();
   const { outbox } = getSession().sync;
   const typedText = listTypedText(entry.payload).join('\n');
+  const subjectsBySegment: Record<string, string> = t('common.unsaved.subjects', {
+    returnObjects: true,
+  });
+  // The innermost resource in the command's path names what was changed.
+  const segments = (entry.payload as CommandPayload).path.split('/');
+  const subject = segments.flatMap((segment) => subjectsBySegment[segment] ?? []).pop();
 
   return (
-    <Card title={formatDateTime(entry.createdAt)}>
+    <Card title={joinDetails(subject, formatDateTime(entry.createdAt))}>
       {typedText !== '' && <Text selectable>{typedText}</Text>}
       <Text size="label" tone="bad">
         {entry.refusal?.message}
