@@ -9,6 +9,22 @@ export function parseJson<Value>(text: string | null | undefined): Value | undef
   }
 }
 
+const ACCOUNT_KEY_PATTERN = /^account\/([^/]+)\/(.+)$/;
+/** The outbox and the chat drafts. */
+const UNSENT_WORK_KEY_PREFIXES = ['outbox/', 'chat/drafts/'];
+
+/** The keys that expired sessions of accounts other than `userId` left, without their unsent work. */
+export async function listOtherAccountKeys(
+  storage: KeyValueStorage,
+  userId: string,
+): Promise<string[]> {
+  return (await storage.listKeys()).filter((key) => {
+    const [, ownerId, accountKey] = ACCOUNT_KEY_PATTERN.exec(key) ?? [];
+    if (!accountKey || ownerId === userId) return false;
+    return !UNSENT_WORK_KEY_PREFIXES.some((prefix) => accountKey.startsWith(prefix));
+  });
+}
+
 /** One account's part of the device's storage. */
 export class AccountStorage {
   private readonly prefix: string;

@@ -1,10 +1,11 @@
 import type { SessionTokens, User } from '@daycomb/core/accounts';
 import { t } from 'i18next';
-import { parseJson } from '@/services/accountStorage';
+import { listOtherAccountKeys, parseJson } from '@/services/accountStorage';
 import { combineUnsubscribes } from '@/services/emitter';
 import type { Unsubscribe } from '@/services/interfaces/device';
 import { createSession, type Session } from '@/services/session';
 import { monitorCapabilities } from './capabilities';
+import { useDialog } from './dialog';
 import { reportError, showNotice } from './feedback';
 import { monitorReminders, refreshReminders } from './reminders';
 import { getFeatures, getServices } from './runtime';
@@ -23,6 +24,7 @@ function closeSession({ socket, sync }: Session): void {
   sync.stop();
   useSession.setState({ session: null });
   stopMonitors?.();
+  useDialog.getState().dialog?.close();
 }
 
 function isCurrentSession(session: Session): boolean {
@@ -71,11 +73,21 @@ export async function restoreSession(): Promise<void> {
   if (credentials) await openSession(credentials);
 }
 
+/** An expired session keeps its cache and reminders until someone else signs in. */
+async function removeOtherAccounts(userId: string): Promise<void> {
+  const { storage, push } = getServices();
+  const keys = await listOtherAccountKeys(storage, userId);
+  if (keys.length === 0) return;
+  await push.clear();
+  await storage.remove(keys);
+}
+
 export async function signIn(): Promise<void> {
   const result = await getServices().signIn.signIn();
   if (!result) return;
   const { user, accessToken, refreshToken } = result;
   const credentials = { userId: user.id, tokens: { accessToken, refreshToken } };
+  await removeOtherAccounts(user.id);
   await saveCredentials(credentials);
   await openSession(credentials, user);
 }

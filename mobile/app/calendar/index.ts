@@ -60,7 +60,7 @@ export const calendarFeature: AppFeature = {
   ],
   listEntries: listEventEntries,
   planReminders: planEntryReminders,
-  async onSignOut() {
+  onSessionStart: () => () => {
     resetCalendarPage();
     resetCalendarImport();
   },

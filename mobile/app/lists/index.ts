@@ -118,5 +118,5 @@ export const listsFeature: AppFeature = {
     { labelKey: 'lists.countdowns.one', icon: 'hourglass', onPress: openNewCountdown },
   ],
   planReminders: (context) => [...planHabitReminders(context), ...planTodoReminders(context)],
-  onSignOut: async () => setTodoDraft(''),
+  onSessionStart: () => () => setTodoDraft(''),
 };

@@ -19,5 +19,5 @@ export const transferFeature: AppFeature = {
   },
   settingsRows: [{ order: 60, Component: TransferSettingsRows }],
   accountDeletionCards: [{ order: 10, Component: ExportBeforeDeletionCard }],
-  onSignOut: async () => resetFileImport(),
+  onSessionStart: () => resetFileImport,
 };
