@@ -1,6 +1,6 @@
 import { users } from '@daycomb/server/accounts/tables';
 import type { ServerContext } from '@daycomb/server/context';
-import { eq } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import { signInAs } from '../server/apiClient';
 import { seedBusiness } from './business';
 import { seedCalendar } from './calendar';
@@ -10,9 +10,11 @@ import { seedLists } from './lists';
 import type { SampleAccounts } from './sampleAccounts';
 import { seedSharing } from './sharing';
 
+const SAMPLE_EMAILS = ['robin', 'sam', 'morgan', 'alex'].map((handle) => `${handle}@daycomb.test`);
+
 /** Fills the test logins through the public API, unless an earlier call has done so. */
 export async function seedSampleAccounts(context: ServerContext, zone: string): Promise<void> {
-  const isSeeded = (await context.db.$count(users, eq(users.email, 'robin@daycomb.test'))) > 0;
+  const isSeeded = (await context.db.$count(users, inArray(users.email, SAMPLE_EMAILS))) > 0;
   if (isSeeded) return;
 
   const serverUrl = context.settings.publicUrl;
