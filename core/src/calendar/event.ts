@@ -55,7 +55,7 @@ export type EventExceptions = Record<LocalDateTime, Partial<OccurrenceFields> | 
 export interface CalendarEvent extends EventFields {
   id: string;
   ownerId: string;
-  /** The iCalendar UID. It equals `id` unless the event was imported. */
+  /** The iCalendar UID. It equals `id` unless the event was imported or changed owner. */
   uid: string;
   /** Local starts in addition to the rule's (RDATE). */
   extraStarts: LocalDateTime[];

@@ -18,7 +18,7 @@ import { recordRemoval } from './access';
 import { signalCardChanges } from './cardSignals';
 import { deleteDelegatedHandovers, deleteHandoversOfEvents } from './handovers';
 import { postInvitation } from './invitations';
-import { loadPersonalFields } from './preferences';
+import { loadPersonalFields, loadPreferences } from './preferences';
 import { syncedCalendarMembers, syncedSharedCalendars } from './synced';
 import { calendarMembers, handovers } from './tables';
 
@@ -30,12 +30,31 @@ async function loadCalendarAndMembers(write: UserWrite, { calendarId }: { calend
 /** The events that a former member added stay in the calendar, and pass to its owner. */
 async function transferEventsToOwner(write: UserWrite, calendarId: string, formerMemberId: string) {
   const { ownerId } = requireRecord(write.records, sharedCalendarKind, calendarId);
-  const personalFields = await loadPersonalFields(write, ownerId, [calendarId]);
+  const isAddedByMember = and(
+    eq(events.calendarId, calendarId),
+    eq(events.ownerId, formerMemberId),
+  );
+  const eventIds = await write.stamps.markWhere(events, isAddedByMember);
+  const calendarFields = await loadPersonalFields(write, ownerId, [calendarId]);
   await write.db
     .update(events)
-    // An imported `uid` could collide with one of the owner's.
-    .set({ ...personalFields, ownerId, uid: sql`${events.id}::text` })
-    .where(and(eq(events.calendarId, calendarId), eq(events.ownerId, formerMemberId)));
+    // The owner may have imported an event with the same `uid`, which is unique per owner.
+    .set({ ...calendarFields, ownerId, uid: sql`gen_random_uuid()::text` })
+    .where(isAddedByMember);
+
+  // An event holds its owner's personal fields, so their preference for it no longer applies.
+  for (const { targetId } of await loadPreferences(write, ownerId, eventIds)) {
+    const eventFields = await loadPersonalFields(write, ownerId, [targetId]);
+    await write.db.update(events).set(eventFields).where(eq(events.id, targetId));
+  }
+}
+
+/** A hand-over discloses its event, so it ends with its sender's right to edit the calendar. */
+function deleteHandoversSentBy(write: UserWrite, calendarId: string, senderId: string) {
+  return deleteHandoversOfEvents(
+    write,
+    and(eq(events.calendarId, calendarId), eq(handovers.senderId, senderId)),
+  );
 }
 
 export const sharedCalendarCommands = [
@@ -60,13 +79,16 @@ export const sharedCalendarCommands = [
       await postInvitation(write, conversationId, { type: 'calendar', targetId: calendarId, role });
     },
   }),
-  serveCommand(setCalendarRole, { prepare: loadCalendarAndMembers }),
+  serveCommand(setCalendarRole, {
+    prepare: loadCalendarAndMembers,
+    async finish(write, { calendarId, userId, role }) {
+      if (role === 'view') await deleteHandoversSentBy(write, calendarId, userId);
+    },
+  }),
   serveCommand(removeCalendarMember, {
     prepare: loadCalendarAndMembers,
     async finish(write, { calendarId, userId }) {
-      const isInCalendar = eq(events.calendarId, calendarId);
-      await deleteHandoversOfEvents(write, and(isInCalendar, eq(handovers.senderId, userId)));
-      await write.stamps.markWhere(events, and(isInCalendar, eq(events.ownerId, userId)));
+      await deleteHandoversSentBy(write, calendarId, userId);
       await transferEventsToOwner(write, calendarId, userId);
       await recordRemoval(write, calendarId, userId);
       await write.stamps.markViewerChange(sharedCalendars, [calendarId]);

@@ -7,12 +7,13 @@ import {
 } from '@daycomb/core/calendar';
 import { conversationKind } from '@daycomb/core/chat';
 import { deleteRecord, type Change } from '@daycomb/core/records';
-import { eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { events, sharedCalendars } from '../calendar/tables';
 import { isAnyOf } from '../db/columns';
 import type { Write } from '../sync/write';
 import { signalCardChanges } from './cardSignals';
 import { syncedPreferences } from './synced';
-import { calendarMembers, calendarPreferences, eventAttendees } from './tables';
+import { calendarMembers, calendarPreferences, eventAttendees, handovers } from './tables';
 
 const TARGET_KIND_NAMES = [eventKind, sharedCalendarKind, handoverKind, conversationKind].map(
   ({ name }) => name,
@@ -20,8 +21,13 @@ const TARGET_KIND_NAMES = [eventKind, sharedCalendarKind, handoverKind, conversa
 
 async function deletePreferences(write: Write, targetIds: string[]): Promise<void> {
   if (targetIds.length === 0) return;
-  const isForTarget = isAnyOf(calendarPreferences.targetId, targetIds);
-  const preferences = await write.loadWhere(syncedPreferences, isForTarget);
+  const { targetId } = calendarPreferences;
+  // Devices choose ids, so a deleted record can share its id with another kind of target.
+  const hasNoTarget = [events, sharedCalendars, handovers].map(
+    (table) => sql`not exists (select from ${table} where ${table.id} = ${targetId})`,
+  );
+  const isOrphaned = and(isAnyOf(targetId, targetIds), ...hasNoTarget);
+  const preferences = await write.loadWhere(syncedPreferences, isOrphaned);
   await write.apply(preferences.map(({ id }) => deleteRecord(preferenceKind, id)));
 }
 

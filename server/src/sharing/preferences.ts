@@ -12,7 +12,7 @@ import type { UserWrite, Write } from '../sync/write';
 import { syncedHandovers, syncedPreferences, syncedSharedCalendars } from './synced';
 import { calendarPreferences } from './tables';
 
-function loadPreferences(write: Write, userId: string, targetIds: string[]) {
+export function loadPreferences(write: Write, userId: string, targetIds: string[]) {
   return write.loadWhere(
     syncedPreferences,
     and(eq(calendarPreferences.userId, userId), isAnyOf(calendarPreferences.targetId, targetIds)),

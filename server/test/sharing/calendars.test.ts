@@ -1,4 +1,9 @@
-import { calendarMemberKind, eventKind } from '@daycomb/core/calendar';
+import {
+  calendarMemberKind,
+  categoryKind,
+  eventKind,
+  preferenceKind,
+} from '@daycomb/core/calendar';
 import { expect, test } from 'vitest';
 import { setUpTestServer } from '../support/testServer';
 import {
@@ -108,4 +113,34 @@ test.each([
   expect(await member.listRecords(eventKind)).toMatchObject([
     { id: memberEventId, calendarId: null },
   ]);
+});
+
+test("a member can leave after the owner has imported that member's export", async () => {
+  const { owner, member, calendarId, memberPath } = await addEditor();
+  await addEvent(member, { calendarId });
+  const exportedCalendar = await member.call('GET', '/exports/calendar.ics');
+  await owner.call('POST', '/imports/ics', exportedCalendar, { 'content-type': 'text/calendar' });
+  expect((await member.request('DELETE', memberPath)).status).toBe(200);
+});
+
+test("the owner keeps their reminders for a former member's event", async () => {
+  const { owner, member, calendarId, memberPath } = await addEditor();
+  const eventId = await addEvent(member, { calendarId });
+  const categoryId = (await owner.listRecords(categoryKind)).find(({ name }) => name === 'Work').id;
+  const preference = { categoryId, reminders: [90], travelAlert: true, travelMode: 'cycling' };
+  await owner.call('PUT', `/calendar-preferences/${eventId}`, preference);
+  await member.call('DELETE', memberPath);
+  expect(await owner.listRecords(eventKind)).toMatchObject([preference]);
+});
+
+test("deleting a calendar that has an event's id keeps the preferences for that event", async () => {
+  const { owner, member, calendarId } = await addEditor();
+  const eventId = await addEvent(owner, { calendarId });
+  const [{ id: categoryId }] = await member.listRecords(categoryKind);
+  const preference = { categoryId, reminders: [90], travelAlert: true, travelMode: 'cycling' };
+  await member.call('PUT', `/calendar-preferences/${eventId}`, preference);
+  const stranger = await server.createUser();
+  await stranger.call('POST', '/calendars', { id: eventId, name: 'Copy' });
+  await stranger.call('DELETE', `/calendars/${eventId}`);
+  expect(await member.listRecords(preferenceKind)).toMatchObject([preference]);
 });

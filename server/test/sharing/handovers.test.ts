@@ -95,14 +95,17 @@ test('an occurrence cannot be offered twice', async () => {
   expect(status).toBe(409);
 });
 
-test("it ends when its sender is removed from the event's calendar", async () => {
+test.each([
+  ['removed from', 'DELETE', undefined],
+  ['made a viewer of', 'PATCH', { role: 'view' }],
+])("it ends when its sender is %s the event's calendar", async (_name, method, body) => {
   const [owner, editor] = await createUsers(server, 2);
   const calendarId = await createCalendarWithMembers(owner, 'Home', [[editor, 'edit']]);
   const eventId = await addEvent(owner, { ...WEEKLY, calendarId });
   const { assignee, cardId } = await offerOccurrence(editor, eventId);
   await acceptCard(assignee, cardId);
 
-  await owner.call('DELETE', `/calendars/${calendarId}/members/${editor.id}`);
+  await owner.call(method, `/calendars/${calendarId}/members/${editor.id}`, body);
 
   expect(await assignee.listRecords(handoverKind)).toEqual([]);
 });
