@@ -9,6 +9,7 @@ import { chatFrameHandlers } from './frames';
 import { mailReportTask } from './reports';
 import { addChatRoutes } from './routes';
 import {
+  avatarViewers,
   selectReaders,
   syncedBlocks,
   syncedContacts,
@@ -29,7 +30,7 @@ export const chatFeature: ServerFeature = {
   commands: chatCommands,
   frameHandlers: chatFrameHandlers,
   mediaReferences: [
-    { column: users.avatarKey, viewers: syncedProfiles.viewers },
+    { column: users.avatarKey, viewers: avatarViewers },
     { column: messages.attachmentKey, viewers: selectReaders(messages.conversationId) },
   ],
   tasks: [mailReportTask],

@@ -43,18 +43,27 @@ export const profileColumns = {
   avatarKey: users.avatarKey,
 };
 
+const selfAndContacts = sql`
+  select ${users.id} union all select user_id from contacts where contact_user_id = ${users.id}`;
+
+// A former member stays visible to a group, which still shows their messages.
+const conversationPeers = sql`
+  select viewer.user_id from conversation_members subject
+  join conversation_members viewer using (conversation_id)
+  where subject.user_id = ${users.id} and viewer.status in ${VIEWING_STATUSES}`;
+
+/** Anyone can block, invite or open a chat with a stranger, so none of those discloses the photo. */
+export const avatarViewers = sql`
+  ${selfAndContacts} union all ${conversationPeers} and subject.status = 'active'`;
+
 export const syncedProfiles = defineSyncedTable({
   kind: profileKind,
   table: users,
   fields: profileColumns,
-  // A former member stays visible to a group, which still shows their messages.
   viewers: sql`
-    select ${users.id}
-    union all select user_id from contacts where contact_user_id = ${users.id}
-    union all select user_id from blocks where blocked_user_id = ${users.id}
-    union all select viewer.user_id from conversation_members subject
-      join conversation_members viewer using (conversation_id)
-      where subject.user_id = ${users.id} and viewer.status in ${VIEWING_STATUSES}`,
+    ${selfAndContacts} union all ${conversationPeers}
+    union all select user_id from blocks where blocked_user_id = ${users.id}`,
+  restricted: { viewers: avatarViewers, replacement: { avatarKey: null } },
 });
 
 export const syncedContacts = defineSyncedTable({
