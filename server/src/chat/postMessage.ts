@@ -10,7 +10,6 @@ import { createInputError, Refusal } from '@daycomb/core/errors';
 import { and, eq } from 'drizzle-orm';
 import type { Write } from '../sync/write';
 import { makeContacts } from './contacts';
-import { openDirectConversation } from './directConversations';
 import { isMember, lockFacts, markMembersChanged, type VersionedFacts } from './facts';
 import { prepareMessageInserter } from './insertMessages';
 import { conversationMembers, messages } from './tables';
@@ -92,15 +91,4 @@ export async function postMessage(
 ): Promise<Message> {
   const input = { ...content, conversationId, clientId: randomUUID() };
   return (await storeMessage(write, senderId, input)).message;
-}
-
-/** `postMessage` to the direct conversation with `recipientId`, which is created if necessary. */
-export async function postDirectMessage(
-  write: Write,
-  senderId: string,
-  recipientId: string,
-  content: MessageContent,
-): Promise<Message> {
-  const conversationId = await openDirectConversation(write, senderId, recipientId);
-  return postMessage(write, senderId, conversationId, content);
 }

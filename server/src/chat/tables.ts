@@ -62,8 +62,13 @@ export const conversations = pgTable(
     pairKey: uuid().unique('conversations_pair_key_unique'),
     /** The user whose plan limits the size of the group. */
     creatorId: createOptionalUserId(),
-    /** Incremented by every change to the facts that decide who may send. */
-    version: integer().notNull().default(0),
+    /**
+     * Incremented by every change to the facts that decide who may send. It starts at a random value,
+     * so that facts cached for a deleted conversation do not match a new one that reuses its id.
+     */
+    version: integer()
+      .notNull()
+      .default(sql`floor(random() * 1e9)`),
     lastSeq: integer().notNull().default(0),
     /** Incremented by every edit, deletion and reaction. */
     rev: integer().notNull().default(0),
