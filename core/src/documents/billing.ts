@@ -1,7 +1,6 @@
-import { getElapsedMs, timeEntryKind } from '../business';
+import { countWorkedMinutes, timeEntryKind } from '../business';
 import { sumBy } from '../collections';
 import { deriveId, type RecordReader } from '../records';
-import { MINUTE_MS } from '../time';
 import { documentKind, type BusinessDocument } from './document';
 
 export interface UnbilledTime {
@@ -49,16 +48,17 @@ export function getBilledTimeEntryIds(records: RecordReader, jobId: string): Set
   return new Set(invoices.flatMap(({ lines }) => lines.flatMap((line) => line.timeEntryIds ?? [])));
 }
 
-/** A job's finished time entries that no invoice bills, with their sum to the nearest minute. */
+/** A job's finished time entries that no invoice bills, with their minutes as timesheets count them. */
 export function getUnbilledTime(records: RecordReader, jobId: string): UnbilledTime {
   const billedIds = getBilledTimeEntryIds(records, jobId);
   const entries = records
     .listBy(timeEntryKind, 'jobId', jobId)
     .filter(({ id, endedAt }) => endedAt !== null && !billedIds.has(id));
-  const elapsedMs = sumBy(entries, (entry) => getElapsedMs(entry, entry.startedAt));
   return {
     timeEntryIds: entries.map(({ id }) => id),
-    minuteCount: Math.round(elapsedMs / MINUTE_MS),
+    minuteCount: sumBy(entries, ({ startedAt, endedAt }) =>
+      countWorkedMinutes({ start: startedAt, end: endedAt ?? startedAt }),
+    ),
   };
 }
 
