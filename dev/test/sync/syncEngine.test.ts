@@ -67,6 +67,20 @@ test('a refused create takes its dependent writes with it', async () => {
   expect(device.records.list(eventKind)).toEqual([]);
 });
 
+test('retrying a write also retries the refused write that it depends on', async () => {
+  const { user: otherUser, id } = await createDeviceWithEvent();
+  const device = await startDevice(await server.createUser());
+  device.sync.runCommand(createEvent, createEventInput({ id }));
+  device.sync.runCommand(updateEvent, { id, title: 'Optician' });
+  await device.synchronize();
+  await otherUser.call('DELETE', `/events/${id}`);
+
+  device.sync.outbox.retry(device.sync.outbox.entries[1].id);
+  await device.synchronize();
+
+  expect(device.records.list(eventKind)).toMatchObject([{ title: 'Optician' }]);
+});
+
 test('an entry that never completes delays no other lane', async () => {
   const { user, id, device } = await createDeviceWithEvent();
   device.sync.outbox.setSender('stalled', () => new Promise(() => undefined));

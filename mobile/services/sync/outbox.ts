@@ -63,9 +63,10 @@ export class Outbox {
     this.replaceEntries([...this.entries, entry], [entry.id]);
   }
 
-  /** Queues a refused entry again, with the entries that were refused because of it. */
+  /** Queues a refused entry again, with its refused dependencies and their dependents. */
   retry(id: string): void {
-    this.updateEntries(this.listWithDependents(id), { status: 'queued', refusal: undefined });
+    const ids = this.listWithDependents(...this.listWithRefusedDependencies(id));
+    this.updateEntries(ids, { status: 'queued', refusal: undefined });
     this.skipBackoff();
   }
 
@@ -121,8 +122,19 @@ export class Outbox {
     while (this.listAttempts().length > 0) await Promise.all(this.listAttempts());
   }
 
-  private listWithDependents(id: string): string[] {
-    const ids = [id];
+  private listWithRefusedDependencies(id: string): string[] {
+    const dependencyIds = this.entries.find((entry) => entry.id === id)?.dependencyIds ?? [];
+    const refusedDependencies = this.entries.filter(
+      (entry) => entry.status === 'refused' && dependencyIds.includes(entry.id),
+    );
+    return [
+      id,
+      ...refusedDependencies.flatMap((entry) => this.listWithRefusedDependencies(entry.id)),
+    ];
+  }
+
+  private listWithDependents(...rootIds: string[]): string[] {
+    const ids = [...rootIds];
     for (const entry of this.entries) {
       if (entry.dependencyIds.some((dependencyId) => ids.includes(dependencyId)))
         ids.push(entry.id);
