@@ -95,6 +95,23 @@ test('a photo attached offline survives a restart and is sent once', async ({
   expect(metadata).toMatchObject({ format: 'jpeg', width: 1536, height: 2048 });
 });
 
+test('a photo chosen as a file arrives without its GPS tags', async ({ openPhone, stack }) => {
+  const { ben, conversationId, adaPhone } = await openConversation(openPhone, stack);
+  const gpsTags = { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' };
+  const buffer = await createImage(64, 48).withExif({ IFD3: gpsTags }).jpeg().toBuffer();
+
+  await attachFromPicker(adaPhone, 'Choose a file', {
+    name: 'a.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
+
+  await expect.poll(() => listMessages(ben, conversationId)).toHaveLength(2);
+  const [, { attachmentKey }] = await listMessages(ben, conversationId);
+  const { url } = await signMedia(ben, attachmentKey);
+  expect((await sharp(await downloadBytes(url)).metadata()).exif).toBeUndefined();
+});
+
 test('a camera photo that was received stays visible offline', async ({ openPhone, stack }) => {
   const { adaPhone, benPhone } = await openConversation(openPhone, stack);
   for (const name of ['Attach', 'Take a photo', 'Take photo', 'Use photo']) {

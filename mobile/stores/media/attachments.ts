@@ -1,10 +1,18 @@
 import { assertMediaSize, getImageFileName, type MediaFile } from '@daycomb/core/media';
 import { t } from 'i18next';
-import type { SourceImage } from '@/services/interfaces/media';
+import type { ImageFormat, SourceImage } from '@/services/interfaces/media';
 import { askChoice } from '../dialog';
 import { getServices } from '../runtime';
 import { requestCapture } from './camera';
 import { getMediaClient } from './uploads';
+
+const PHOTO_FORMATS_BY_MIME_TYPE: Record<string, ImageFormat> = {
+  'image/jpeg': 'jpeg',
+  'image/heic': 'jpeg',
+  'image/heif': 'jpeg',
+  'image/png': 'png',
+  'image/webp': 'png',
+};
 
 /** A file that is stored on the device and queued for upload. */
 export interface Attachment extends MediaFile {
@@ -48,10 +56,16 @@ export async function choosePhotos(title: string, maxCount = 1): Promise<Attachm
   return source ? attachPhotos(source, maxCount) : [];
 }
 
-/** Resolves to null if the user cancels. Throws a `Refusal` for a file over 50 MB. */
+/**
+ * Resolves to null if the user cancels. Throws a `Refusal` for a file over 50 MB. A photo becomes an
+ * image attachment, because the original's metadata can hold the place where it was taken.
+ */
 export async function attachFile(): Promise<Attachment | null> {
   const file = await getServices().files.pickFile();
   if (!file) return null;
+  const format = PHOTO_FORMATS_BY_MIME_TYPE[file.mimeType];
+  if (format) return attachImage({ uri: file.uri, format });
+
   assertMediaSize(file.sizeBytes);
   const upload = await getMediaClient().queueUpload('file', file);
   return {
