@@ -1,14 +1,15 @@
 import type { LedgerMapping } from '@daycomb/core/accounting';
-import type { TeamRole } from '@daycomb/core/business';
+import { businessKind, type TeamRole } from '@daycomb/core/business';
 import { createConflictError, createInputError } from '@daycomb/core/errors';
 import { assertPlanFeature, getActivePlan } from '@daycomb/core/plans';
+import type { Change } from '@daycomb/core/records';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { loadMembership } from '../business/access';
 import { clients } from '../business/tables';
 import { documents } from '../documents/tables';
 import { enqueueLeasedJob } from '../leasedJobs/leasedJob';
 import type { RowLock } from '../sync/readRecords';
-import type { UserWrite } from '../sync/write';
+import type { UserWrite, Write } from '../sync/write';
 import { enqueueTask } from '../tasks/task';
 import type { Organisation } from './ports';
 import { queueClients, queueInvoices, requeueRecords, updateConnection } from './queue';
@@ -28,7 +29,7 @@ export async function assertAccountingAccess(
   assertPlanFeature(getActivePlan(business, write.now), 'accountingSync');
 }
 
-async function readConnection({ db }: UserWrite, businessId: string) {
+async function readConnection({ db }: Write, businessId: string) {
   const [connection] = await db.select().from(connections).where(eq(connections.id, businessId));
   return connection;
 }
@@ -95,8 +96,7 @@ export async function connectOrganisation(
   await restartSync(write, businessId);
 }
 
-export async function disconnectOrganisation(write: UserWrite, businessId: string): Promise<void> {
-  await loadMembership(write, businessId, 'owner', 'no key update');
+async function releaseConnection(write: Write, businessId: string): Promise<void> {
   const grantId = (await readConnection(write, businessId))?.grantId;
   if (!grantId) return;
   await updateConnection(write, businessId, {
@@ -105,6 +105,19 @@ export async function disconnectOrganisation(write: UserWrite, businessId: strin
     grantId: null,
   });
   await enqueueTask(write.db, releaseGrantTask, { grantId });
+}
+
+export async function disconnectOrganisation(write: UserWrite, businessId: string): Promise<void> {
+  await loadMembership(write, businessId, 'owner', 'no key update');
+  await releaseConnection(write, businessId);
+}
+
+/** The tokens act as the previous owner's Xero user, who can no longer disconnect the business. */
+export async function disconnectTransferredBusinesses(write: Write, changes: Change[]) {
+  for (const change of changes) {
+    const isBusinessUpdate = change.kind === businessKind.name && change.type === 'update';
+    if (isBusinessUpdate && 'ownerId' in change.fields) await releaseConnection(write, change.id);
+  }
 }
 
 export async function retrySync(write: UserWrite, businessId: string, recordId?: string) {

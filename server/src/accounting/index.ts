@@ -2,6 +2,7 @@ import { memoizePerServer } from '../context';
 import type { ServerFeature } from '../feature';
 import { LeasedJobWorker } from '../leasedJobs/worker';
 import { addCallbackRoutes } from './callbackRoutes';
+import { disconnectTransferredBusinesses } from './connections';
 import { queueChanges } from './queueChanges';
 import { pruneGrantsTask, releaseGrantTask } from './releaseGrants';
 import { addAccountingRoutes } from './routes';
@@ -16,7 +17,11 @@ export const accountingFeature: ServerFeature = {
   addRoutes: addAccountingRoutes,
   addPublicRoutes: addCallbackRoutes,
   getCapabilities: ({ adapters }) => ({ accounting: adapters.accounting !== undefined }),
-  onChanges: queueChanges,
+
+  async onChanges(write, changes) {
+    await queueChanges(write, changes);
+    await disconnectTransferredBusinesses(write, changes);
+  },
 
   onStart(context) {
     if (context.adapters.accounting) getWorker(context).start();

@@ -14,6 +14,7 @@ import { accountingGrants } from '../../src/accounting/tables';
 import { getInstant } from '../../src/leasedJobs/leasedJob';
 import { leasedJobs } from '../../src/leasedJobs/tables';
 import { enqueueTask } from '../../src/tasks/task';
+import { addMember } from '../business/support';
 import { setUpTestServer } from '../support/testServer';
 import { createConnectedBusiness, prepareXero } from './support';
 
@@ -133,6 +134,16 @@ test('disconnecting removes the access at Xero and deletes the tokens', async ()
 
   await expect.poll(() => countGrants(organisation.user)).toBe(0);
   expect(organisation.isConnected).toBe(false);
+});
+
+test("transferring the business deletes the previous owner's tokens", async () => {
+  const { id, owner, organisation } = await createConnectedBusiness(server);
+  const newOwner = await server.createUser('max');
+  await addMember(owner, { id }, newOwner, 'admin');
+
+  await owner.call('POST', `/businesses/${id}/transfer`, { userId: newOwner.id });
+
+  await expect.poll(() => countGrants(organisation.user)).toBe(0);
 });
 
 test("disconnecting one business leaves the same Xero user's other business syncing", async () => {
