@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { SignInResult, User } from '@daycomb/core/accounts';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
-import { runUserWrite } from '../sync/runWrite';
+import { eraseStoredResults, runUserWrite } from '../sync/runWrite';
+import { idempotencyKeys } from '../sync/tables';
 import { UserWrite } from '../sync/write';
 import { createSignedOutError, endSessions, startSession } from './sessions';
 import { syncedUsers } from './synced';
@@ -41,6 +42,8 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
     await endSessions(db, eq(sessions.userId, userId));
     await db.delete(emailCodes).where(eq(emailCodes.email, user.email));
     await db.delete(authorizationCodes).where(eq(authorizationCodes.email, user.email));
+    // The response to another user's write, such as an invitation, can hold this user's name.
+    await eraseStoredResults(db, sql`strpos(${idempotencyKeys.result}::text, ${userId}) > 0`);
     await write.stamps.markTree(users, [userId]);
     await db.delete(users).where(eq(users.id, userId));
   });

@@ -7,7 +7,7 @@ import { isAnyOf } from '../db/columns';
 import type { RateLimit } from '../ports';
 import type { UserWrite } from '../sync/write';
 import { enqueueTask, type Task } from '../tasks/task';
-import { requireMessage } from './editMessage';
+import { requireReadableMessage } from './editMessage';
 import { loadConversation } from './groups';
 import { readMessagePage } from './history';
 import { profileColumns } from './synced';
@@ -52,7 +52,7 @@ async function formatMessages({ db }: UserWrite, messages: Message[]): Promise<s
 async function listReportedMessages({ db, userId }: UserWrite, report: NewReport) {
   const query = { id: report.conversationId, limit: REPORTED_MESSAGE_COUNT };
   if (!report.messageId) return (await readMessagePage(db, userId, query)).messages;
-  const message = await requireMessage(db, report.messageId);
+  const message = await requireReadableMessage(db, userId, report.messageId);
   if (message.conversationId !== report.conversationId) throw createNotFoundError();
   return [message];
 }

@@ -16,11 +16,12 @@ import type { Response, Router } from 'express';
 import Joi from 'joi';
 import type { ServerContext } from '../context';
 import type { RateLimit } from '../ports';
-import { readInput, respondWithWrite } from '../sync/commandRoute';
+import { readIdempotency, readInput, respondWithWrite } from '../sync/commandRoute';
+import { runUserWrite } from '../sync/runWrite';
 import type { UserWrite } from '../sync/write';
 import { searchProfiles } from './contacts';
 import { openDirectConversation } from './directConversations';
-import { editMessage } from './editMessage';
+import { editMessage, requireReadableMessage } from './editMessage';
 import { consumeFrame } from '../realtime/frameLimiter';
 import {
   addGroupMembers,
@@ -40,7 +41,7 @@ const searchSchema = Joi.object<{ q: string }>({ q: textSchema.max(100).allow(''
 const summariesSchema = Joi.object<{ offset: number }>({ offset: seqSchema.default(0) });
 const pageSchema = Joi.object<PageQuery>({
   id,
-  after: seqSchema.empty(''),
+  after: seqSchema,
   before: seqSchema.empty(''),
   limit: Joi.number().integer().min(1).max(200).default(50),
 });
@@ -89,7 +90,9 @@ function addReadRoutes(router: Router, { db, adapters }: ServerContext): void {
   });
 
   router.get('/conversations/:id/messages', async ({ query, params }, response) => {
-    const input = validateInput(pageSchema, { ...query, ...params });
+    // Like an empty feed cursor, an empty `after` means from the start.
+    const after = query.after === '' ? 0 : query.after;
+    const input = validateInput(pageSchema, { ...query, ...params, after });
     response.json(await readMessagePage(db, response.locals.userId, input));
   });
 
@@ -136,9 +139,18 @@ function addMemberRoutes(router: Router, context: ServerContext): void {
 }
 
 function addMessageRoutes(router: Router, context: ServerContext): void {
+  // The message is read after the write, so that no stored response keeps a copy of its text.
   async function respondWithEdit(response: Response, messageId: string, edit: MessageEdit) {
-    await consumeFrame(context, response.locals.userId);
-    await respondWithWrite(context, response, (write) => editMessage(write, messageId, edit));
+    const { userId } = response.locals;
+    const idempotency = readIdempotency(response.req);
+    await consumeFrame(context, userId);
+    await runUserWrite(
+      context,
+      userId,
+      (write) => editMessage(write, messageId, edit),
+      idempotency,
+    );
+    response.json(await requireReadableMessage(context.db, userId, messageId));
   }
 
   router.patch('/messages/:id', (request, response) => {

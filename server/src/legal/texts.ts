@@ -32,7 +32,8 @@ alone where being late would cause harm.</p>
 tracking, and nothing is sold.</p>
 <h2>What we store</h2>
 <p>Your email address, name and handle, and what you create: events, habits, to-dos, countdowns,
-messages, files and business records. Messages are encrypted in transit, but not end to end.</p>
+messages, files and business records. Messages are encrypted in transit, but not end to end.
+When messages are reported, a copy is mailed to us, and the service stores it for 90 days.</p>
 <h2>What we do not store</h2>
 <p>Your position is used to work out a travel time and is then discarded. Your phone's own calendars
 never leave the phone. We never see card numbers.</p>

@@ -25,7 +25,7 @@ export function readInput<Input>(request: Request, schema: Joi.Schema<Input>): I
   return validateInput(schema, { ...request.body, ...request.params });
 }
 
-function readIdempotency(request: Request): Idempotency | undefined {
+export function readIdempotency(request: Request): Idempotency | undefined {
   const key = request.get('Idempotency-Key');
   if (!key) return undefined;
   if (key.length > MAX_IDEMPOTENCY_KEY_LENGTH) {

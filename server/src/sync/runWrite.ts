@@ -1,5 +1,5 @@
 import { createConflictError } from '@daycomb/core/errors';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import { createSignedOutError } from '../accounts/sessions';
 import { syncedUsers } from '../accounts/synced';
 import { users } from '../accounts/tables';
@@ -54,16 +54,24 @@ export function runSystemWrite<Result>(
 
 async function findStoredResponse(write: UserWrite, { key, route }: Idempotency) {
   const [row] = await write.db
-    .select({ route: idempotencyKeys.route, response: idempotencyKeys.response })
+    .select()
     .from(idempotencyKeys)
     .where(and(eq(idempotencyKeys.userId, write.userId), eq(idempotencyKeys.key, key)));
   if (row && row.route !== route) {
     throw createConflictError(`Idempotency-Key was already used for ${row.route}.`);
   }
-  return row?.response;
+  return row && { result: row.result, feedPosition: row.feedPosition };
 }
 
-/** Runs a write as `userId`. A repeated `idempotency` key returns the first response unchanged. */
+/** A repeat of a matching key still changes nothing, but its result is then null. */
+export async function eraseStoredResults(db: Queryable, where: SQL): Promise<void> {
+  await db
+    .update(idempotencyKeys)
+    .set({ result: null })
+    .where(and(isNotNull(idempotencyKeys.result), where));
+}
+
+/** Runs a write as `userId`. A repeated `idempotency` key returns the stored response. */
 export function runUserWrite<Result>(
   context: ServerContext,
   userId: string,
@@ -84,7 +92,7 @@ export function runUserWrite<Result>(
     if (idempotency) {
       await db
         .insert(idempotencyKeys)
-        .values({ ...idempotency, userId, response, createdAt: write.now });
+        .values({ ...idempotency, ...response, userId, createdAt: write.now });
     }
     return response;
   }

@@ -1,3 +1,4 @@
+import { isNotNull } from 'drizzle-orm';
 import { bigint, boolean, index, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { instant, parentId } from '../db/columns';
@@ -34,8 +35,13 @@ export const idempotencyKeys = pgTable(
     key: text().notNull(),
     /** The method and path of the first request that used the key. */
     route: text().notNull(),
-    response: json().$type<{ result: unknown; feedPosition: number }>().notNull(),
+    /** The response body. It is a copy of user content, so it is erased long before the key. */
+    result: json(),
+    feedPosition: bigint({ mode: 'number' }).notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.key] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.key] }),
+    index().on(table.createdAt).where(isNotNull(table.result)),
+  ],
 );

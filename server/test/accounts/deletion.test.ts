@@ -1,35 +1,25 @@
 import { sql } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { ApiClient, signInAs } from '../../../dev/server/apiClient';
 import { createVerificationFlow } from '../support/signInFlow';
+import { listTableNames, listTablesContaining } from '../support/tableContents';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
+beforeAll(async () => {
+  await new ApiClient(server.url).call('POST', '/dev/samples', { zone: 'Europe/London' });
+});
+
 /** Tables that no foreign key connects to `users`, with the reason that this is safe. */
 const UNLINKED_TABLES = {
+  accounting_grants: 'deleted hourly once no business uses them',
   authorization_codes: 'deleted by address',
   email_codes: 'deleted by address',
+  leased_jobs: 'ids only, deleted by the next run',
   rate_limits: 'counters that expire within a day',
+  worker_heartbeats: 'no user data',
 };
-
-async function listTableNames(condition = sql`true`) {
-  const { rows } = await server.context.db.execute(sql`
-    select relname from pg_class
-    where relnamespace = 'public'::regnamespace and relkind = 'r' and ${condition} order by 1`);
-  return rows.map((row) => row.relname);
-}
-
-async function listTablesContaining(text) {
-  const tableNames = [];
-  for (const tableName of await listTableNames()) {
-    const { rowCount } = await server.context.db.execute(
-      sql`select from ${sql.identifier(tableName)} as entry where strpos(entry::text, ${text}) > 0`,
-    );
-    if (rowCount > 0) tableNames.push(tableName);
-  }
-  return tableNames;
-}
 
 test('deleting a user reaches every table through foreign keys', async () => {
   const reachedTables = sql`
@@ -40,21 +30,20 @@ test('deleting a user reaches every table through foreign keys', async () => {
       where confdeltype in ('c', 'n'))
     select table_id from reached`;
 
-  expect(await listTableNames(sql`oid not in (${reachedTables})`)).toEqual(
+  expect(await listTableNames(server, sql`oid not in (${reachedTables})`)).toEqual(
     Object.keys(UNLINKED_TABLES),
   );
 });
 
 test.each(['robin', 'alex'])("no table holds %s's id or address after deletion", async (handle) => {
-  await new ApiClient(server.url).call('POST', '/dev/samples', { zone: 'Europe/London' });
   const user = await signInAs(server.url, handle);
 
   await user.call('DELETE', '/account');
 
   // Other users' feeds keep the id of the removed profile, so that their devices drop it.
-  const tablesWithId = await listTablesContaining(user.id);
+  const tablesWithId = await listTablesContaining(server, user.id);
   expect(tablesWithId.filter((name) => name !== 'feed_entries')).toEqual([]);
-  expect(await listTablesContaining(user.session.user.email)).toEqual([]);
+  expect(await listTablesContaining(server, user.session.user.email)).toEqual([]);
 });
 
 test('the web page deletes an account after its address is verified', async () => {
