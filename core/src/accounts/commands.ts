@@ -51,7 +51,7 @@ export const updateAccount = defineCommand<AccountFields>({
 export const updateAvatar = defineCommand<Pick<User, 'avatarKey'>>({
   method: 'PUT',
   path: '/me/avatar',
-  lane: 'avatar',
+  getLane: () => 'avatar',
   schema: Joi.object({ avatarKey: idSchema.allow(null).required() }),
   getChanges: updateAccount.getChanges,
 });

@@ -61,6 +61,11 @@ export function getPeerId({ type, memberIds }: Conversation, userId: string): st
   return type === 'direct' ? memberIds.find((id) => id !== userId) : undefined;
 }
 
+/** The outbox lane that keeps a conversation's messages and commands in order. */
+export function getConversationLane({ id }: Pick<Conversation, 'id'>): string {
+  return `chat/${id}`;
+}
+
 export function assertGroupAdmin({ adminIds }: Conversation, userId: string): void {
   if (!adminIds.includes(userId)) throw createForbiddenError('Only a group admin can do this.');
 }

@@ -7,6 +7,7 @@ import {
   CONVERSATION_TYPES,
   conversationKind,
   MAX_GROUP_SIZE,
+  getConversationLane,
   membershipKind,
   requireMembership,
   type ConversationType,
@@ -57,6 +58,7 @@ export const newReportSchema = Joi.object<NewReport>({
 export const renameGroup = defineCommand<{ id: string; name: string }>({
   method: 'PATCH',
   path: '/conversations/:id',
+  getLane: getConversationLane,
   schema: Joi.object({ id: idSchema.required(), name: groupNameSchema.required() }),
   getChanges({ id, name }, { userId, records }) {
     assertGroupAdmin(requireRecord(records, conversationKind, id), userId);
@@ -67,6 +69,7 @@ export const renameGroup = defineCommand<{ id: string; name: string }>({
 export const muteConversation = defineCommand<{ id: string; isMuted: boolean }>({
   method: 'PUT',
   path: '/conversations/:id/mute',
+  getLane: getConversationLane,
   schema: Joi.object({ id: idSchema.required(), isMuted: Joi.boolean().required() }),
   getChanges: ({ id, isMuted }, { records }) => [
     updateRecord(membershipKind, requireMembership(records, id).id, { isMuted }),
@@ -76,10 +79,11 @@ export const muteConversation = defineCommand<{ id: string; isMuted: boolean }>(
 export const acceptConversation = defineCommand({
   method: 'POST',
   path: '/conversations/:id/accept',
+  getLane: getConversationLane,
   schema: idInputSchema,
   getChanges({ id }, { records, now }) {
     const membership = requireMembership(records, id);
-    if (membership.status === 'active') return [];
+    if (membership.status === 'active') return [updateRecord(membershipKind, membership.id, {})];
     return [updateRecord(membershipKind, membership.id, { status: 'active', joinedAt: now })];
   },
 });
@@ -87,6 +91,7 @@ export const acceptConversation = defineCommand({
 export const declineConversation = defineCommand({
   method: 'POST',
   path: '/conversations/:id/decline',
+  getLane: getConversationLane,
   schema: idInputSchema,
   getChanges({ id }, { records }) {
     const membership = requireMembership(records, id);
@@ -99,6 +104,7 @@ export const declineConversation = defineCommand({
 export const leaveGroup = defineCommand({
   method: 'POST',
   path: '/conversations/:id/leave',
+  getLane: getConversationLane,
   schema: idInputSchema,
   getChanges({ id }, { records }) {
     if (requireRecord(records, conversationKind, id).type !== 'group') {

@@ -6,9 +6,11 @@ import {
   defineKind,
   deleteRecord,
   deriveId,
+  type CommandContext,
   type RecordReader,
 } from '../records';
 import { idSchema } from '../validation';
+import { conversationKind, getConversationLane } from './conversation';
 
 /** What other users may know about an account. */
 export interface Profile {
@@ -59,9 +61,17 @@ export function isBlocked(records: RecordReader, otherUserId: string | null | un
 
 const otherUserSchema = Joi.object<{ otherUserId: string }>({ otherUserId: idSchema.required() });
 
+function findDirectLane({ otherUserId }: { otherUserId: string }, { records }: CommandContext) {
+  const conversation = records
+    .listBy(conversationKind, 'type', 'direct')
+    .find(({ memberIds }) => memberIds.includes(otherUserId));
+  return conversation && getConversationLane(conversation);
+}
+
 export const blockUser = defineCommand({
   method: 'PUT',
   path: '/blocks/:otherUserId',
+  getLane: findDirectLane,
   schema: otherUserSchema,
   getChanges({ otherUserId }, { userId, records }) {
     if (otherUserId === userId) {
@@ -76,6 +86,7 @@ export const blockUser = defineCommand({
 export const unblockUser = defineCommand({
   method: 'DELETE',
   path: '/blocks/:otherUserId',
+  getLane: findDirectLane,
   schema: otherUserSchema,
   getChanges: ({ otherUserId }, { records }) =>
     records
@@ -86,6 +97,7 @@ export const unblockUser = defineCommand({
 export const removeContact = defineCommand({
   method: 'DELETE',
   path: '/contacts/:otherUserId',
+  getLane: findDirectLane,
   schema: otherUserSchema,
   getChanges: ({ otherUserId }, { userId }) => [
     deleteRecord(contactKind, getContactId(userId, otherUserId)),

@@ -20,8 +20,11 @@ export interface Command<Input extends object = object, Defaulted extends keyof 
   /** An Express path. Each `:parameter` is the input field of that name; the rest is the body. */
   path: string;
   schema: Joi.ObjectSchema<Input>;
-  /** The outbox lane. A command that waits for an upload names its own, to delay no other write. */
-  lane?: string;
+  /**
+   * The outbox lane, if not the default one. A command that waits for an upload has its own, to delay
+   * no other write; one that decides whether a message may be sent shares that message's lane.
+   */
+  getLane?(input: Input, context: CommandContext): string | undefined;
   /** Pure. Throws a `Refusal` if a rule forbids the write. The first change is the response. */
   getChanges(input: Input, context: CommandContext): Change[];
   /** Never set: carries `Defaulted` to `CommandInput`. */

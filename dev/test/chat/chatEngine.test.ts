@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { blockUser, leaveGroup, unblockUser } from '@daycomb/core/chat';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { ChatEngine } from '@/services/chat/chatEngine';
 import { createSession, resumeSession } from '@/services/session';
+import { COMMAND_TRANSPORT } from '@/services/sync/commands';
 import {
   createContactPair,
   createGroupOfThree,
@@ -14,6 +16,7 @@ import { startNewEpoch, takeSnapshot } from '../support/backup';
 import { createMemoryStorage } from '../support/memoryStorage';
 
 const POLL_OPTIONS = { timeout: 10_000 };
+const COMMANDS = [blockUser, unblockUser, leaveGroup];
 const server = setUpTestServer();
 
 /** Receives every frame except acks. */
@@ -36,7 +39,7 @@ async function openDevice(user, storage = createMemoryStorage(), Socket = WebSoc
       apiUrl: user.serverUrl,
       createSocket: (url) => new Socket(url).on('error', listeners.onError),
     },
-    { ...listeners, userId: user.id, tokens: user.session, kinds: [], commands: [] },
+    { ...listeners, userId: user.id, tokens: user.session, kinds: [], commands: COMMANDS },
   );
   await session.sync.load();
   const engine = new ChatEngine(session, { ...services, ...listeners });
@@ -162,4 +165,34 @@ test('after a restore from a backup, a message that reuses a seq replaces the lo
   const restartedDevice = await openSyncedDevice(recipient, device.storage);
 
   await restartedDevice.pollBodies(conversationId).toEqual(['Hello', 'New']);
+});
+
+/** Lets the queued REST commands run before the socket connects, as they do after an outage. */
+async function connectAfterCommands({ session, connect }) {
+  await Promise.all(session.sync.outbox.listAttempts(COMMAND_TRANSPORT));
+  await connect();
+}
+
+test('a message queued before leaving its group is delivered', async () => {
+  const { admin, first, groupId } = await createGroupOfThree(server);
+  const device = await openDevice(first);
+  await device.session.sync.pull();
+
+  device.engine.queueMessage(groupId, { kind: 'text', body: 'Goodbye' });
+  device.session.sync.runCommand(leaveGroup, { id: groupId });
+  await connectAfterCommands(device);
+
+  await expect.poll(() => listBodies(admin, groupId), POLL_OPTIONS).toEqual(['Goodbye']);
+});
+
+test('a message queued before blocking its recipient is delivered', async () => {
+  const { sender, recipient, conversationId } = await createContactPair(server);
+  const device = await openDevice(sender);
+  await device.session.sync.pull();
+
+  device.engine.queueMessage(conversationId, { kind: 'text', body: 'Goodbye' });
+  device.session.sync.runCommand(blockUser, { otherUserId: recipient.id });
+  await connectAfterCommands(device);
+
+  await expect.poll(() => listBodies(recipient, conversationId), POLL_OPTIONS).toContain('Goodbye');
 });

@@ -2,6 +2,7 @@ import {
   blockKind,
   conversationKind,
   createMessage,
+  getConversationLane,
   getLastSeq,
   membershipKind,
   validateNewMessage,
@@ -98,7 +99,7 @@ export class ChatEngine {
   }
 
   private enqueue(id: string, transport: string, payload: NewMessage | EditPayload): void {
-    const lane = `chat/${payload.conversationId}`;
+    const lane = getConversationLane({ id: payload.conversationId });
     const createdAt = this.options.clock.now().toISOString();
     this.session.sync.outbox.add({ id, transport, lane, payload, createdIds: [], createdAt });
   }

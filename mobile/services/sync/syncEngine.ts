@@ -109,13 +109,14 @@ export class SyncEngine {
     const { userId, clock, createId } = this.options;
     const input = validateInput(command.schema, rawInput);
     const now = clock.now().toISOString();
-    const changes = command.getChanges(input, { userId, now, records: this.records.reader });
+    const context = { userId, now, records: this.records.reader };
+    const changes = command.getChanges(input, context);
 
     this.overlaidCount++;
     this.outbox.add({
       id: createId(),
       transport: COMMAND_TRANSPORT,
-      lane: command.lane ?? DEFAULT_COMMAND_LANE,
+      lane: command.getLane?.(input, context) ?? DEFAULT_COMMAND_LANE,
       payload: { method: command.method, path: command.path, input } satisfies CommandPayload,
       createdIds: changes.filter(({ type }) => type === 'create').map(({ id }) => id),
       createdAt: now,

@@ -29,7 +29,7 @@ type NewJobPhoto = Pick<JobPhoto, 'id' | 'jobId' | 'storageKey'> &
 export const createJobPhoto = defineCommand<NewJobPhoto>({
   method: 'POST',
   path: '/job-photos',
-  lane: PHOTO_LANE,
+  getLane: () => PHOTO_LANE,
   schema: Joi.object({
     id: idSchema.required(),
     jobId: idSchema.required(),
@@ -53,7 +53,7 @@ export const deleteJobPhoto = defineCommand({
   method: 'DELETE',
   path: '/job-photos/:id',
   // It depends on the photo's creation, which may be waiting for its upload.
-  lane: PHOTO_LANE,
+  getLane: () => PHOTO_LANE,
   schema: idInputSchema,
   getChanges({ id }, context) {
     assertAuthorOrAdmin(context, requireRecord(context.records, jobPhotoKind, id));
@@ -68,7 +68,7 @@ type NewSignature = Pick<Signature, 'jobId' | 'signerName' | 'imageKey'> &
 export const createSignature = defineCommand<NewSignature>({
   method: 'POST',
   path: '/jobs/:jobId/signature',
-  lane: 'signature',
+  getLane: () => 'signature',
   schema: Joi.object({
     jobId: idSchema.required(),
     signerName: signerNameSchema,
