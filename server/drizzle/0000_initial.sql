@@ -283,7 +283,7 @@ CREATE TABLE "conversations" (
 	"name" text,
 	"pair_key" uuid,
 	"creator_id" uuid,
-	"version" integer DEFAULT 0 NOT NULL,
+	"version" integer DEFAULT floor(random() * 1e9) NOT NULL,
 	"last_seq" integer DEFAULT 0 NOT NULL,
 	"rev" integer DEFAULT 0 NOT NULL,
 	"last_message_at" timestamp with time zone,
@@ -527,7 +527,8 @@ CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
 	"route" text NOT NULL,
-	"response" json NOT NULL,
+	"result" json,
+	"feed_position" bigint NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
 );
@@ -735,6 +736,7 @@ CREATE INDEX "invitation_declines_user_id_index" ON "invitation_declines" USING 
 CREATE INDEX "invitation_splits_event_id_index" ON "invitation_splits" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "invitations_target_id_index" ON "invitations" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "feed_entries_user_id_position_index" ON "feed_entries" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at") WHERE "idempotency_keys"."result" is not null;--> statement-breakpoint
 CREATE INDEX "card_charges_business_id_index" ON "card_charges" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "card_terminals_business_id_index" ON "card_terminals" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "todo_lists_user_id_index" ON "todo_lists" USING btree ("user_id");--> statement-breakpoint
