@@ -1,12 +1,14 @@
 import type { LocalDateTime } from '@daycomb/core/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '@/stores/textScale';
 import { Row } from '../common/Layout';
 import { DateTimeButton } from './DateTimeButton';
 import { FieldRow, type FieldProps } from './FieldRow';
 
 export function DateAndTimeRow({ label, value, onChange, error }: FieldProps<LocalDateTime>) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const date = value.slice(0, 10);
   const time = value.slice(11, 16);
   return (
@@ -17,7 +19,7 @@ export function DateAndTimeRow({ label, value, onChange, error }: FieldProps<Loc
         value={date}
         onChange={(newDate) => onChange(`${newDate}T${time}:00`)}
       />
-      <Row align="stretch" style={styles.time}>
+      <Row align="stretch" style={isLargeText ? styles.wideTime : styles.time}>
         <DateTimeButton
           mode="time"
           label={t('common.timeOf', { label })}
@@ -29,4 +31,4 @@ export function DateAndTimeRow({ label, value, onChange, error }: FieldProps<Loc
   );
 }
 
-const styles = StyleSheet.create({ time: { width: '25%' } });
+const styles = StyleSheet.create({ time: { width: '25%' }, wideTime: { width: '38%' } });

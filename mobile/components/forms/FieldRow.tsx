@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { GAP, ROW_HEIGHT } from '@/constants/theme';
+import { GAP, INSET, ROW_HEIGHT } from '@/constants/theme';
+import { useIsLargeText } from '@/stores/textScale';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
@@ -24,14 +25,22 @@ export function FieldError({ error }: Pick<Props, 'error'>) {
   );
 }
 
-/** A label cell beside an input cell, with the field's error beneath. */
+/** A label cell beside an input cell, with the error beneath. Large text moves the label above. */
 export function FieldRow({ label, error, children }: Props) {
+  const isLargeText = useIsLargeText();
   return (
     <Column>
-      <Row align="stretch">
-        <Card fill="cell" style={styles.label}>
-          <Text size="label">{label}</Text>
-        </Card>
+      {isLargeText && (
+        <Text size="caption" tone="secondary" style={styles.labelAbove}>
+          {label}
+        </Text>
+      )}
+      <Row align="stretch" style={styles.row}>
+        {!isLargeText && (
+          <Card fill="cell" style={styles.labelCell}>
+            <Text size="label">{label}</Text>
+          </Card>
+        )}
         {children}
       </Row>
       <FieldError error={error} />
@@ -40,5 +49,7 @@ export function FieldRow({ label, error, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  label: { width: '35%', minHeight: ROW_HEIGHT, justifyContent: 'center', paddingVertical: GAP },
+  row: { minHeight: ROW_HEIGHT },
+  labelCell: { width: '35%', justifyContent: 'center', paddingVertical: GAP, paddingRight: 2 },
+  labelAbove: { marginTop: GAP, paddingHorizontal: INSET },
 });
