@@ -79,3 +79,16 @@ export const FONT_FAMILY = 'Oxanium_400Regular';
 /** `tiny` is only for grids and tab labels. */
 export const FONT_SIZES = { display: 31, title: 23, body: 19, label: 16, caption: 14, tiny: 12 };
 export type FontSize = keyof typeof FONT_SIZES;
+
+/** How far each size follows the phone's text size setting. Headings start large, so grow less. */
+export const MAX_FONT_SCALES: Record<FontSize, number> = {
+  display: 1.4,
+  title: 1.6,
+  body: 1.8,
+  label: 2,
+  caption: 2,
+  tiny: 1.2,
+};
+
+/** For buttons, bars and tables, which share their width and would crowd out the content. */
+export const MAX_CONTROL_FONT_SCALE = 1.4;

@@ -1,8 +1,8 @@
 import type { CalendarEntry } from '@daycomb/core/calendar';
 import { getOrCreate } from '@daycomb/core/collections';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { PixelRatio, StyleSheet, type ViewStyle } from 'react-native';
 import { colorKit } from 'reanimated-color-picker';
-import { getMarkColor, type Palette } from '@/constants/theme';
+import { getMarkColor, MAX_FONT_SCALES, type Palette } from '@/constants/theme';
 import { openEntry } from '@/stores/calendar/navigation';
 import { joinDetails } from '@/stores/format';
 import { usePalette } from '@/stores/theme';
@@ -36,7 +36,8 @@ export function EntryTile({ entry, periodLabel, details, frame }: Props) {
   const palette = usePalette();
   const color = getMarkColor(entry.color, palette);
   const size = details === undefined ? 'tiny' : 'caption';
-  const lineCount = Math.max(1, Math.floor((frame.height - VERTICAL_INSET) / LINE_HEIGHTS[size]));
+  const lineHeight = LINE_HEIGHTS[size] * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALES.tiny);
+  const lineCount = Math.max(1, Math.floor((frame.height - VERTICAL_INSET) / lineHeight));
   const showsDetails = Boolean(details) && lineCount > 1;
   return (
     <Touchable
@@ -49,7 +50,11 @@ export function EntryTile({ entry, periodLabel, details, frame }: Props) {
         { borderTopColor: color, backgroundColor: getTint(color, palette) },
       ]}
     >
-      <Text size={size} numberOfLines={showsDetails ? lineCount - 1 : lineCount}>
+      <Text
+        size={size}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.tiny}
+        numberOfLines={showsDetails ? lineCount - 1 : lineCount}
+      >
         {entry.title}
       </Text>
       {showsDetails && (

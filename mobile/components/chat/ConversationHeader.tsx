@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { INSET, MIN_TARGET_SIZE } from '@/constants/theme';
+import { INSET, MAX_CONTROL_FONT_SCALE, MIN_TARGET_SIZE } from '@/constants/theme';
 import { getConversationSubtitle, joinMemberNames, type Chat } from '@/stores/chat/conversations';
 import { useTypingUserIds } from '@/stores/chat/typing';
 import { joinDetails } from '@/stores/format';
@@ -29,10 +29,20 @@ export function ConversationHeader({ chat: { conversation, title } }: Props) {
       <Row gap={INSET}>
         <ConversationAvatar conversation={conversation} size={MIN_TARGET_SIZE} />
         <Column gap={0} fills>
-          <Text role="heading" size="title" numberOfLines={2}>
+          <Text
+            role="heading"
+            size="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {title}
           </Text>
-          <Text size="caption" tone="secondary" numberOfLines={2}>
+          <Text
+            size="caption"
+            tone="secondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         </Column>

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/iconPaths';
-import { GAP, INSET, ROW_HEIGHT } from '@/constants/theme';
+import { GAP, INSET, MAX_CONTROL_FONT_SCALE, ROW_HEIGHT } from '@/constants/theme';
 import { Icon } from '../icons/Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -34,7 +34,12 @@ export function Button({
       {...props}
     >
       {icon && <Icon name={icon} size={20} tone={tone} />}
-      <Text size={isCompact ? 'label' : 'body'} tone={tone} align="center">
+      <Text
+        size={isCompact ? 'label' : 'body'}
+        tone={tone}
+        align="center"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

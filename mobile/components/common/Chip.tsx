@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import type { Tone } from '@/constants/theme';
+import { MAX_CONTROL_FONT_SCALE, type Tone } from '@/constants/theme';
 import { Card } from './Card';
 import { Text } from './Text';
 
@@ -9,7 +9,7 @@ type Props = { label: string; tone?: Tone };
 export function Chip({ label, tone }: Props) {
   return (
     <Card fill="solid" style={styles.chip}>
-      <Text size="caption" tone={tone}>
+      <Text size="caption" tone={tone} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {label}
       </Text>
     </Card>

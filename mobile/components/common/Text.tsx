@@ -1,6 +1,12 @@
 import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { FONT_FAMILY, FONT_SIZES, type FontSize, type Tone } from '@/constants/theme';
+import {
+  FONT_FAMILY,
+  FONT_SIZES,
+  MAX_FONT_SCALES,
+  type FontSize,
+  type Tone,
+} from '@/constants/theme';
 import { usePalette } from '@/stores/theme';
 import { memoizeStyle } from './memoizeStyle';
 
@@ -25,7 +31,7 @@ export const Text = memo(function Text({
   const color = usePalette()[tone];
   return (
     <NativeText
-      maxFontSizeMultiplier={size === 'tiny' ? 1.2 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[size]}
       style={[styles.text, getVariantStyle(size, color, align), fills && styles.fills, style]}
       {...props}
     />

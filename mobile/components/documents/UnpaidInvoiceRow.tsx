@@ -4,6 +4,7 @@ import { useClock } from '@/stores/clock';
 import { getDocumentTitle, toDeviceDate, useBusinessToday } from '@/stores/documents/selectors';
 import { remindClient } from '@/stores/documents/sending';
 import { useFormatter } from '@/stores/format';
+import { useIsLargeText } from '@/stores/textScale';
 import { Button } from '../common/Button';
 import { Column, Row } from '../common/Layout';
 import { DocumentRow } from './DocumentRow';
@@ -16,6 +17,8 @@ export function UnpaidInvoiceRow({ invoice }: Props) {
   const { formatDate } = useFormatter();
   const isLate = isOverdue(invoice, useBusinessToday(invoice.businessId));
   const deviceToday = useClock((clock) => clock.today);
+  const isLargeText = useIsLargeText();
+  const Container = isLargeText ? Column : Row;
   const { mail, dueDate } = invoice;
   const reminderDate =
     mail?.isReminder && mail.status !== 'failed' ? toDeviceDate(mail.requestedAt) : undefined;
@@ -31,8 +34,8 @@ export function UnpaidInvoiceRow({ invoice }: Props) {
   }
 
   return (
-    <Row align="stretch">
-      <Column fills>
+    <Container align="stretch">
+      <Column fills={!isLargeText}>
         <DocumentRow document={invoice} detail={getDetail()} />
       </Column>
       {isLate && reminderDate !== deviceToday && (
@@ -44,6 +47,6 @@ export function UnpaidInvoiceRow({ invoice }: Props) {
           onPress={() => remindClient(invoice)}
         />
       )}
-    </Row>
+    </Container>
   );
 }

@@ -2,7 +2,7 @@ import { PLANS, type Plan } from '@daycomb/core/accounts';
 import { PLAN_LIMITS, PLAN_NAMES, type PlanLimits } from '@daycomb/core/plans';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GAP } from '@/constants/theme';
+import { GAP, MAX_CONTROL_FONT_SCALE } from '@/constants/theme';
 import { Card } from '../common/Card';
 import { Row } from '../common/Layout';
 import { Text } from '../common/Text';
@@ -24,7 +24,7 @@ function LimitValue({ limit }: { limit: number | boolean }) {
   const { t } = useTranslation();
   if (limit === true) return <Hexagon variant="solid" size={18} />;
   return (
-    <Text size="caption" align="center">
+    <Text size="caption" align="center" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
       {limit === Infinity ? t('plans.values.unlimited') : limit || '–'}
     </Text>
   );
@@ -59,7 +59,11 @@ export function PlanComparison({ activePlan }: Props) {
         <Row aria-hidden gap={0} style={styles.row}>
           {PLANS.map((plan) => (
             <View key={plan} style={styles.cell}>
-              <Text numberOfLines={1} adjustsFontSizeToFit>
+              <Text
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
                 {PLAN_NAMES[plan]}
               </Text>
             </View>
@@ -74,7 +78,7 @@ export function PlanComparison({ activePlan }: Props) {
             gap={0}
             style={styles.row}
           >
-            <Text size="caption" fills>
+            <Text size="caption" fills maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
               {t(`plans.limits.${name}`)}
             </Text>
             {PLANS.map((plan) => (

@@ -1,6 +1,6 @@
 import type { InvitationCard, InvitationType } from '@daycomb/core/sharing';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { INSET } from '@/constants/theme';
 import { joinDetails } from '@/stores/format';
 import { openScreen } from '@/stores/navigation';
@@ -47,8 +47,9 @@ export function InviteCard({ invitationId, type, title, onLongPress }: Props) {
   const { t } = useTranslation();
   const remote = useInvitationCard(invitationId);
   const card = remote.data;
+  const { fontScale } = useWindowDimensions();
   return (
-    <Column style={styles.card}>
+    <Column style={[styles.card, { width: CARD_WIDTH * fontScale }]}>
       <Touchable
         onPress={() => openScreen('Invitation', { id: invitationId })}
         onLongPress={onLongPress}
@@ -69,6 +70,6 @@ export function InviteCard({ invitationId, type, title, onLongPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { width: CARD_WIDTH, maxWidth: '100%' },
+  card: { maxWidth: '100%' },
   summary: { flexDirection: 'row', alignItems: 'center', gap: INSET },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/iconPaths';
-import { GAP, INSET, type FontSize, type Tone } from '@/constants/theme';
+import { GAP, INSET, MAX_CONTROL_FONT_SCALE, type FontSize, type Tone } from '@/constants/theme';
 import { Card } from '../common/Card';
 import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
@@ -22,11 +22,16 @@ export function Banner({ icon, title, titleSize, detail, tone, onPress }: Props)
     <>
       <Icon name={icon} tone={tone} />
       <Column gap={0} fills>
-        <Text size={titleSize} tone={tone}>
+        <Text size={titleSize} tone={tone} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {title}
         </Text>
         {detail ? (
-          <Text size="caption" tone="secondary" numberOfLines={2}>
+          <Text
+            size="caption"
+            tone="secondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {detail}
           </Text>
         ) : null}

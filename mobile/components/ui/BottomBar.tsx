@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { BAR_HEIGHT } from '@/constants/theme';
+import { BAR_HEIGHT, MAX_CONTROL_FONT_SCALE } from '@/constants/theme';
 import { goBack } from '@/stores/navigation';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
@@ -28,7 +28,9 @@ export function BottomBar({ title, onBack = goBack, children }: Props) {
       />
       {title !== undefined && (
         <Card fill="cell" style={styles.title}>
-          <Text numberOfLines={2}>{title}</Text>
+          <Text numberOfLines={2} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+            {title}
+          </Text>
         </Card>
       )}
       {children}

@@ -30,5 +30,10 @@ export function EmptyState({ icon, title, message, action }: Props) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', padding: 3 * INSET },
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: 3 * INSET,
+    paddingHorizontal: 2 * INSET,
+  },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useIsLargeText } from '@/stores/textScale';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
@@ -15,6 +16,12 @@ type Props = {
 
 /** The overview card at the top of a screen. */
 export function HeaderCard({ title, subtitle, accessory, grows, children }: Props) {
+  const isLargeText = useIsLargeText();
+  const subtitleText = subtitle ? (
+    <Text size="caption" tone="secondary">
+      {subtitle}
+    </Text>
+  ) : null;
   return (
     <Card grows={grows}>
       <Row align="flex-start">
@@ -22,14 +29,11 @@ export function HeaderCard({ title, subtitle, accessory, grows, children }: Prop
           <Text role="heading" size="title">
             {title}
           </Text>
-          {subtitle ? (
-            <Text size="caption" tone="secondary">
-              {subtitle}
-            </Text>
-          ) : null}
+          {!isLargeText && subtitleText}
         </Column>
         {accessory}
       </Row>
+      {isLargeText && subtitleText}
       {children}
     </Card>
   );

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/iconPaths';
 import { INSET, ROW_HEIGHT, type Tone } from '@/constants/theme';
 import { Card } from '../common/Card';
-import { Column } from '../common/Layout';
+import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
 import { Touchable, type TouchableProps } from '../common/Touchable';
 import { Icon } from '../icons/Icon';
@@ -16,6 +16,8 @@ type Props = Partial<Omit<TouchableProps, 'children'>> & {
   leading?: ReactNode;
   /** Must not be pressable if the row is: put such a button beside the row. */
   trailing?: ReactNode;
+  /** Puts `trailing` below the text, if it is too wide to sit beside it. */
+  isStacked?: boolean;
 };
 
 /** Outlined if it has `onPress`, tinted otherwise. */
@@ -26,6 +28,7 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  isStacked,
   onPress,
   style,
   ...props
@@ -43,8 +46,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isStacked && trailing && <Row>{trailing}</Row>}
       </Column>
-      {trailing}
+      {!isStacked && trailing}
     </>
   );
   return onPress ? (

@@ -17,6 +17,8 @@ export function Screen({ children, footer, scrolls = true }: Props) {
       <FadeIn from="above" style={styles.body}>
         {scrolls ? (
           <ScrollView
+            // Lets a hardware keyboard scroll content that holds no control.
+            tabIndex={0}
             contentContainerStyle={styles.scrollContent}
             keyboardShouldPersistTaps="handled"
           >

@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
   fills: { flex: 1 },
   fixed: { flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1, gap: GAP },
-  segment: { flexGrow: 1, paddingHorizontal: GAP },
+  segment: { flexGrow: 1, paddingHorizontal: 3 },
 });

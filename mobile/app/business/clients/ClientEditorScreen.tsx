@@ -15,6 +15,7 @@ import { ContactRows } from '@/components/business/ContactRows';
 import { Field } from '@/components/forms/Field';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { TextRow } from '@/components/forms/TextRow';
+import { HeaderCard } from '@/components/ui/HeaderCard';
 import { goBack, type ScreenProps } from '@/stores/navigation';
 import { getRecords, runCommand } from '@/stores/records';
 
@@ -47,6 +48,11 @@ export function ClientEditorScreen({ route }: ScreenProps<'ClientEditor'>) {
       title={t(client ? 'business.clients.editTitle' : 'business.home.add.clients')}
       onSave={saveClient}
     >
+      <HeaderCard
+        grows
+        title={client?.name ?? t('business.home.add.clients')}
+        subtitle={t('business.clients.editorHint')}
+      />
       <Field
         form={form}
         name="name"

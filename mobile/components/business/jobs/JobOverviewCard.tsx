@@ -1,4 +1,5 @@
 import { clientKind, type Job } from '@daycomb/core/business';
+import { Text } from '@/components/common/Text';
 import { Icon } from '@/components/icons/Icon';
 import { HeaderCard } from '@/components/ui/HeaderCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,9 +18,12 @@ export function JobOverviewCard({ job }: Props) {
   return (
     <HeaderCard
       title={job.title}
-      subtitle={joinDetails(formatJobPeriod(job), assigneeNames)}
+
       accessory={<JobStatusChip job={job} />}
     >
+      <Text size="caption" tone="secondary">
+        {joinDetails(formatJobPeriod(job), assigneeNames)}
+      </Text>
       {client && (
         <ListRow
           icon="person"

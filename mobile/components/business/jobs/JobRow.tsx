@@ -10,12 +10,14 @@ import { useClock, useLocale } from '@/stores/clock';
 import { joinDetails, useFormatter } from '@/stores/format';
 import { openScreen } from '@/stores/navigation';
 import { useRecords } from '@/stores/records';
+import { useIsLargeText } from '@/stores/textScale';
 import { JobStatusChip } from './JobStatusChip';
 
 type Props = { job: Job; showsClient?: boolean };
 
 export const JobRow = memo(function JobRow({ job, showsClient = true }: Props) {
   const { formatDate, formatTime } = useFormatter();
+  const isLargeText = useIsLargeText();
   const zone = useLocale((locale) => locale.zone);
   const today = useClock((clock) => clock.today);
   const subtitle = useRecords((records) =>
@@ -45,6 +47,7 @@ export const JobRow = memo(function JobRow({ job, showsClient = true }: Props) {
       leading={job.scheduledAt && renderStart(job.scheduledAt)}
       title={job.title}
       subtitle={subtitle}
+      isStacked={isLargeText}
       trailing={job.status !== 'scheduled' && <JobStatusChip job={job} />}
       onPress={() => openScreen('Job', { id: job.id })}
     />

@@ -2,13 +2,13 @@ import { countWorkedMinutes, type TimeEntry } from '@daycomb/core/business';
 import type { TimeRange } from '@daycomb/core/calendar';
 import { toLocalTime } from '@daycomb/core/time';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Text } from '@/components/common/Text';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatRange } from '@/stores/calendar/format';
 import { useClock } from '@/stores/clock';
 import { joinDetails, useFormatter } from '@/stores/format';
 import { openScreen } from '@/stores/navigation';
+import { useIsLargeText } from '@/stores/textScale';
 
 type Props = {
   entry: TimeEntry;
@@ -22,6 +22,7 @@ type Props = {
 export function TimeEntryRow({ entry, range, zone, title, detail }: Props) {
   const { t } = useTranslation();
   const { formatDuration, formatTimeOfDay } = useFormatter();
+  const isLargeText = useIsLargeText();
   const now = useClock((clock) => clock.now);
   const isRunning = entry.endedAt === null && range.end >= now;
   const startText = formatTimeOfDay(toLocalTime(range.start, zone));
@@ -32,14 +33,9 @@ export function TimeEntryRow({ entry, range, zone, title, detail }: Props) {
     <ListRow
       title={title}
       subtitle={joinDetails(detail, formatRange(startText, endText))}
-      trailing={
-        <Text size="label" style={styles.duration}>
-          {formatDuration(countWorkedMinutes(range))}
-        </Text>
-      }
+      isStacked={isLargeText}
+      trailing={<Text size="label">{formatDuration(countWorkedMinutes(range))}</Text>}
       onPress={() => openScreen('TimeEntryEditor', { jobId: entry.jobId, id: entry.id })}
     />
   );
 }
-
-const styles = StyleSheet.create({ duration: { maxWidth: '35%' } });
