@@ -92,3 +92,18 @@ test('a refused change is listed with its subject and its typed text', async ({
   await expect(phone.getText(/^Event \| /)).toBeVisible();
   await expect(phone.getText('Dentist')).toBeVisible();
 });
+
+test('an account deleted elsewhere leaves no reminders on the device', async ({
+  openPhone,
+  stack,
+}) => {
+  const user = await stack.createUser();
+  const phone = await openPhone(user);
+  await addEvent(phone, 'Dentist');
+  await expect.poll(() => phone.listPendingReminders()).toHaveLength(1);
+
+  await user.call('DELETE', '/account');
+
+  await expect(phone.getText('Your account has been deleted.')).toBeVisible();
+  await expect.poll(() => phone.listPendingReminders()).toEqual([]);
+});

@@ -17,7 +17,7 @@ export interface Session {
 
 interface SessionOptions extends Pick<
   ApiClientOptions,
-  'tokens' | 'saveTokens' | 'onSessionExpired'
+  'tokens' | 'saveTokens' | 'onSessionExpired' | 'onAccountDeleted'
 > {
   userId: string;
   kinds: RecordKind[];

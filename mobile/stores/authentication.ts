@@ -54,6 +54,7 @@ async function openSession({ userId, tokens }: Credentials, user?: User): Promis
       if (isCurrentSession(session)) await saveCredentials({ userId, tokens: newTokens });
     },
     onSessionExpired: () => expireSession(session),
+    onAccountDeleted: () => removeDeletedAccount(session).catch(reportError),
     onError: reportError,
   });
   await session.sync.load(user);
@@ -110,9 +111,14 @@ export async function signOut(): Promise<void> {
   session.api.request('DELETE', '/auth/session').catch(reportError);
 }
 
+async function removeDeletedAccount(session: Session): Promise<void> {
+  if (!isCurrentSession(session)) return;
+  await removeAccountFromDevice(session);
+  showNotice({ message: t('accounts.deletion.done') });
+}
+
 export async function deleteAccount(): Promise<void> {
   const session = getSession();
   await session.api.request('DELETE', '/account');
-  await removeAccountFromDevice(session);
-  showNotice({ message: t('accounts.deletion.done') });
+  await removeDeletedAccount(session);
 }

@@ -17,6 +17,8 @@ export interface ApiClientOptions {
   saveTokens(tokens: SessionTokens): Promise<void>;
   /** Called when the server refuses the refresh token. */
   onSessionExpired(): void;
+  /** Called when the server reports that the refresh token's account no longer exists. */
+  onAccountDeleted(): void;
 }
 
 type RequestHeaders = Record<string, string>;
@@ -84,7 +86,7 @@ export class ApiClient {
   }
 
   private async exchangeRefreshToken(): Promise<void> {
-    const { apiUrl, saveTokens, onSessionExpired } = this.options;
+    const { apiUrl, saveTokens, onSessionExpired, onAccountDeleted } = this.options;
     try {
       const { refreshToken } = this.tokens;
       const tokens = await postWithoutToken<SessionTokens>(`${apiUrl}/auth/refresh`, {
@@ -94,6 +96,7 @@ export class ApiClient {
       this.tokens = tokens;
     } catch (error) {
       if (error instanceof Refusal && error.status === 401) onSessionExpired();
+      if (error instanceof Refusal && error.code === 'account_deleted') onAccountDeleted();
       throw error;
     }
   }

@@ -10,7 +10,7 @@ import type { Queryable } from '../db/connect';
 import type { RateLimit } from '../ports';
 import { defineTopic, publish } from '../realtime/messageBus';
 import { createSignature, isValidSignature } from '../signing';
-import { sessions } from './tables';
+import { sessions, users } from './tables';
 
 const ACCESS_TOKEN_MINUTES = 15;
 export const SESSION_IDLE_DAYS = 180;
@@ -39,6 +39,11 @@ export function createSignedOutError(): Refusal {
   return new Refusal(401, 'signed_out', 'Please sign in again.');
 }
 
+/** Unlike a 401, this tells a device to remove the account's data. */
+function createAccountDeletedError(): Refusal {
+  return new Refusal(404, 'account_deleted', 'Your account has been deleted.');
+}
+
 async function issueTokens(
   context: ServerContext,
   { userId, sessionId }: Caller,
@@ -48,8 +53,13 @@ async function issueTokens(
     .setProtectedHeader({ alg: 'HS256' })
     .setExpirationTime(addMinutes(context.adapters.clock.now(), ACCESS_TOKEN_MINUTES))
     .sign(getAccessTokenKey(context));
-  const signature = createSignature(context.settings.secret, ['refresh', sessionId, generation]);
-  return { accessToken, refreshToken: `${sessionId}.${generation}.${signature}` };
+  const signature = createSignature(context.settings.secret, [
+    'refresh',
+    userId,
+    sessionId,
+    generation,
+  ]);
+  return { accessToken, refreshToken: `${userId}.${sessionId}.${generation}.${signature}` };
 }
 
 function getSessionExpiry(context: ServerContext): string {
@@ -86,9 +96,15 @@ export async function refreshSession(
   context: ServerContext,
   refreshToken: string,
 ): Promise<SessionTokens> {
-  const [sessionId = '', generationText, signature = ''] = refreshToken.split('.');
+  const [userId = '', sessionId = '', generationText, signature = ''] = refreshToken.split('.');
   const generation = Number(generationText);
-  if (!isValidSignature(context.settings.secret, ['refresh', sessionId, generation], signature)) {
+  if (
+    !isValidSignature(
+      context.settings.secret,
+      ['refresh', userId, sessionId, generation],
+      signature,
+    )
+  ) {
     throw createSignedOutError();
   }
 
@@ -102,12 +118,13 @@ export async function refreshSession(
         gt(sessions.expiresAt, context.adapters.clock.now().toISOString()),
       ),
     )
-    .returning({ userId: sessions.userId });
+    .returning({ id: sessions.id });
   if (!session) {
     await endSessions(context.db, eq(sessions.id, sessionId));
-    throw createSignedOutError();
+    const isDeleted = (await context.db.$count(users, eq(users.id, userId))) === 0;
+    throw isDeleted ? createAccountDeletedError() : createSignedOutError();
   }
-  return issueTokens(context, { userId: session.userId, sessionId }, generation + 1);
+  return issueTokens(context, { userId, sessionId }, generation + 1);
 }
 
 async function verifyAccessToken(context: ServerContext, accessToken: string): Promise<Caller> {
