@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { createCalendarWithMembers } from '../dev/server/sharing/sharingClient';
+import { createContacts } from './support/chat';
 import { expect, test } from './support/fixtures';
 
 test('a new user signs in with an emailed code and completes onboarding', async ({
@@ -55,4 +57,18 @@ test('deleting the account returns to Sign-in and ends its sessions', async ({
 
   await expect(phone.getText('Your account has been deleted.')).toBeVisible();
   expect((await user.request('GET', '/sync')).status).toBe(401);
+});
+
+test('deleting the account first names the calendars that others would lose', async ({
+  openPhone,
+  stack,
+}) => {
+  const { ada, ben } = await createContacts(stack);
+  await createCalendarWithMembers(ada, 'Home', [[ben, 'edit']]);
+  const phone = await openPhone(ada);
+
+  await phone.tapButton('Settings');
+  await phone.tapButton('Delete account');
+
+  await expect(phone.getText(/^Everyone loses Home /)).toBeVisible();
 });

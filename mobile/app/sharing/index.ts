@@ -19,6 +19,7 @@ import {
   setPreference,
   withdrawHandover,
 } from '@daycomb/core/sharing';
+import { OwnedCalendarsWarning } from '@/components/sharing/OwnedCalendarsWarning';
 import { SharedCalendarsRow } from '@/components/sharing/SharedCalendarsRow';
 import { combineUnsubscribes } from '@/services/emitter';
 import type { AppFeature } from '@/stores/feature';
@@ -65,6 +66,7 @@ export const sharingFeature: AppFeature = {
     Handover: { Component: HandoverScreen, path: 'handovers/:id' },
   },
   settingsRows: [{ order: 31, Component: SharedCalendarsRow }],
+  accountDeletionCards: [{ order: 30, Component: OwnedCalendarsWarning }],
   listEntries: listHandoverEntries,
   onSessionStart: (session) =>
     combineUnsubscribes([monitorHandovers(session), clearCards, clearLinkPreviews]),
