@@ -11,6 +11,7 @@ import {
   type DisplayedMessage,
 } from '@/stores/chat/timeline';
 import { reportError } from '@/stores/feedback';
+import { getSession } from '@/stores/session';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Column } from '../common/Layout';
@@ -49,6 +50,16 @@ function getMessageKey({ senderId, clientId, id }: DisplayedMessage): string {
   return senderId ? senderId + clientId : id;
 }
 
+/** Skips the user's own messages. Undefined if `messages` start after the read position. */
+function findFirstUnreadSeq(
+  messages: readonly DisplayedMessage[],
+  readSeq: number,
+): number | undefined {
+  if ((messages[0]?.seq ?? 0) > readSeq + 1) return undefined;
+  const { userId } = getSession();
+  return messages.find(({ seq, senderId }) => seq > readSeq && senderId !== userId)?.seq;
+}
+
 export function MessageList({ conversationId, isGroup, isRequest, initialSeq, ref }: Props) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<DisplayedMessage>>(null);
@@ -64,6 +75,7 @@ export function MessageList({ conversationId, isGroup, isRequest, initialSeq, re
   const [menuKey, setMenuKey] = useState<string>();
   const range = useMessageRange(conversationId, position.seq);
   const { messages, hasOlder, hasNewer, loadOlder, loadNewer } = range;
+  const firstUnreadSeq = unreadCount > 0 ? findFirstUnreadSeq(messages, readSeq) : undefined;
 
   const openMenu = useCallback(
     (message: DisplayedMessage) => setMenuKey(getMessageKey(message)),
@@ -123,7 +135,7 @@ export function MessageList({ conversationId, isGroup, isRequest, initialSeq, re
             previous={messages[index - 1]}
             readCount={listReceiptUserIds(item).length}
             isGroup={isGroup}
-            isFirstUnread={unreadCount > 0 && item.seq === readSeq + 1}
+            isFirstUnread={item.seq === firstUnreadSeq}
             isHighlighted={index === targetIndex && position.isHighlighted === true}
             showsLinkPreview={!isRequest}
             onOpenMenu={openMenu}

@@ -51,11 +51,12 @@ export function getConversationSubtitle(records: RecordReader, conversation: Con
 }
 
 /** One line that stands for a message in the chat list, a quote or a notification. */
-export function getMessagePreview({ kind, body, fileName, deletedAt }: Message): string {
+export function getMessagePreview({ kind, body, fileName, invite, deletedAt }: Message): string {
   if (deletedAt) return t('chat.message.deleted');
   const characters = [...(body ?? '').replace(/\s+/g, ' ')];
   const ellipsis = characters.length > MAX_PREVIEW_LENGTH ? '…' : '';
   const text = characters.slice(0, MAX_PREVIEW_LENGTH).join('') + ellipsis;
+  if (invite?.type === 'handover') return t('chat.message.handover', { title: text });
   if (kind === 'invite') return t('chat.message.invitation', { title: text });
   if (kind === 'file') return text || fileName || t('chat.message.file');
   return text || t('chat.message.photo');
