@@ -14,6 +14,7 @@ const SAMPLE_EMAILS = ['robin', 'sam', 'morgan', 'alex'].map((handle) => `${hand
 
 /** Fills the test logins through the public API, unless an earlier call has done so. */
 export async function seedSampleAccounts(context: ServerContext, zone: string): Promise<void> {
+  // Any one account counts, because a developer may have deleted the others.
   const isSeeded = (await context.db.$count(users, inArray(users.email, SAMPLE_EMAILS))) > 0;
   if (isSeeded) return;
 

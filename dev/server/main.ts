@@ -11,6 +11,7 @@ try {
   });
   console.log(`API:     ${server.url}`);
   console.log(`Mailbox: ${server.url}/dev/mailbox`);
+  console.log(`Cards:   ${server.url}/dev/terminal`);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.stop());
 } catch (error) {
   if (!(error instanceof DatabaseUnreachableError)) throw error;
