@@ -58,7 +58,7 @@ test('a mailed quote is accepted by the client, and becomes a job and an invoice
   await expect(phone.getText('£540.00')).toBeVisible();
   await phone.tapButton('Save');
   await phone.tapButton('Send');
-  await phone.tapButton('Send by e-mail');
+  await phone.tapButton('Send by email');
   await phone.fillField('Message', 'As discussed.');
   await phone.tapButton('Send');
   await expect(phone.getText(/^Mailed to /)).toBeVisible();

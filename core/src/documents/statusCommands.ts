@@ -26,7 +26,7 @@ export interface MailInput {
 }
 
 const mailSchemas = {
-  to: emailSchema.label('E-mail'),
+  to: emailSchema.label('Email'),
   message: createOptionalTextSchema(2000).label('Message'),
 };
 

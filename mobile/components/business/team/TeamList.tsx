@@ -36,7 +36,7 @@ export function TeamList({ membership, query, filter, header }: Props) {
       header={
         <>
           {header}
-          {isAdmin && Number.isFinite(limit) && (
+          {isAdmin && limit > 0 && Number.isFinite(limit) && (
             <SectionHeading
               title={t('business.team.capacity', { count, limit, plan: PLAN_NAMES[plan] })}
             />
