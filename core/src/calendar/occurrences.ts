@@ -3,6 +3,9 @@ import { findRuleEnd, listRuleStarts } from '../recurrence';
 import { addDays, toInstant, toLocalDateTime, type LocalDate, type LocalDateTime } from '../time';
 import { isSeries, type CalendarEvent, type EventTiming, type OccurrenceFields } from './event';
 
+/** Most series occur within a week, which spares expanding a year of them. */
+const SEARCH_DAY_COUNTS = [7, 366];
+
 /** An event before its date bounds are computed. */
 export type EventDraft = Omit<CalendarEvent, 'firstDate' | 'lastDate'>;
 
@@ -102,8 +105,10 @@ export function listOccurrences(
 /** The first occurrence within a year from `date`, or else the event's first. */
 export function findNearestOccurrence(event: EventDraft, date: LocalDate): Occurrence | undefined {
   for (const firstDate of [date, getLocalStart(event).slice(0, 10)]) {
-    const occurrences = listOccurrences(event, firstDate, addDays(firstDate, 366));
-    if (occurrences.length > 0) return sortBy(occurrences, ({ start }) => start)[0];
+    for (const dayCount of SEARCH_DAY_COUNTS) {
+      const occurrences = listOccurrences(event, firstDate, addDays(firstDate, dayCount));
+      if (occurrences.length > 0) return sortBy(occurrences, ({ start }) => start)[0];
+    }
   }
   return undefined;
 }

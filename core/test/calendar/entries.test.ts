@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { deleteCategory, eventKind, listEntryReminders, updateEvent } from '../../src/calendar';
+import {
+  deleteCategory,
+  eventKind,
+  findNearestOccurrence,
+  listEntryReminders,
+  updateEvent,
+} from '../../src/calendar';
 import { listDates } from '../../src/time';
 import { createTestCalendar, LONDON } from './testCalendar';
 
@@ -90,4 +96,13 @@ test('an all-day reminder counts back from 09:00', () => {
   expect(listEntryReminders(calendar.listEntries()[0], LONDON)[0].fireAt).toBe(
     '2027-06-10T07:00:00.000Z',
   );
+});
+
+test.each([
+  ['FREQ=WEEKLY', '2027-03-09'],
+  ['FREQ=YEARLY', '2028-03-02'],
+])('the nearest occurrence of %s after its first is on %s', (rrule, expected) => {
+  const event = calendar.records.get(eventKind, calendar.addEvent({ rrule }));
+  const occurrence = findNearestOccurrence(event, '2027-03-03');
+  expect(occurrence.start.slice(0, 10)).toBe(expected);
 });
