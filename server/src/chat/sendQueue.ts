@@ -33,6 +33,13 @@ interface SendGroup {
   sends: Send[];
 }
 
+/** A committed message that its readers and its sender have not been told of yet. */
+interface Delivery {
+  message: Message;
+  facts: VersionedFacts;
+  send: Send;
+}
+
 function canBatch(facts: VersionedFacts, sends: Send[]): boolean {
   const clientIds = new Set(sends.map(({ input }) => input.clientId));
   return (
@@ -78,9 +85,12 @@ export class SendQueue {
     // The delay lets every frame of this event loop iteration join the batch.
     setImmediate(async () => {
       const groups = this.takeGroups();
-      if (groups.length > 0) await this.commitBatch(groups);
+      const deliveries = groups.length > 0 ? await this.commitBatch(groups) : [];
       this.isBatchRunning = false;
-      if (groups.length > 0) this.scheduleBatch();
+      if (groups.length === 0) return;
+      // The next batch is sent first, so that PostgreSQL stores it while this one is delivered.
+      this.scheduleBatch();
+      setImmediate(() => deliveries.forEach((delivery) => this.deliver(delivery)));
     });
   }
 
@@ -105,7 +115,7 @@ export class SendQueue {
     return groups;
   }
 
-  private async commitBatch(groups: SendGroup[]): Promise<void> {
+  private async commitBatch(groups: SendGroup[]): Promise<Delivery[]> {
     const sentAt = this.context.adapters.clock.now().toISOString();
     const batch = groups.map((group) => ({
       ...group,
@@ -119,16 +129,18 @@ export class SendQueue {
       return new Map<string, number>();
     });
 
+    const deliveries: Delivery[] = [];
     for (const { conversationId, facts, sends, messages } of batch) {
       const skippedSends: Send[] = [];
       for (const [index, send] of sends.entries()) {
         const message = messages[index];
         const seq = message && seqs.get(message.id);
-        if (seq) this.deliver({ ...message, seq }, facts, send);
+        if (seq) deliveries.push({ message: { ...message, seq }, facts, send });
         else skippedSends.push(send);
       }
       if (skippedSends.length > 0) void this.commitSeparately(conversationId, skippedSends);
     }
+    return deliveries;
   }
 
   /** Commits the first send in a transaction, and puts the others back at the front of the queue. */
@@ -151,10 +163,10 @@ export class SendQueue {
     );
     this.factsCache.set(input.conversationId, result.facts);
     if (result.isDuplicate) send.resolve(result.message);
-    else this.deliver(result.message, result.facts, send);
+    else this.deliver({ ...result, send });
   }
 
-  private deliver(message: Message, facts: VersionedFacts, { connection, resolve }: Send): void {
+  private deliver({ message, facts, send: { connection, resolve } }: Delivery): void {
     this.context.sockets.send(listReaderIds(facts), { type: 'message.new', message }, connection);
     resolve(message);
   }
