@@ -4,12 +4,24 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 300_000;
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 /** Runs queries, either on the pool or inside a transaction. */
 export type Queryable = Omit<NodePgDatabase, 'transaction'>;
 export type Database = NodePgDatabase & { $client: pg.Pool };
+
+/** Drizzle's own pooled transaction never releases a client whose BEGIN fails, which drains the pool. */
+function createTransactionRunner(pool: pg.Pool): NodePgDatabase['transaction'] {
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    const db = databasesByClient.get(client) ?? drizzle(client, DRIZZLE_CONFIG);
+    databasesByClient.set(client, db);
+    return db.transaction(work, config).finally(() => client.release());
+  };
+}
 
 export function connectDatabase(settings: Settings, logger: Logger): Database {
   const pool = new pg.Pool({
@@ -28,7 +40,9 @@ export function connectDatabase(settings: Settings, logger: Logger): Database {
   // An unhandled error event, on an idle or a checked-out client, would end the process.
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle(pool, { casing: 'snake_case' });
+  return Object.assign(drizzle(pool, DRIZZLE_CONFIG), {
+    transaction: createTransactionRunner(pool),
+  });
 }
 
 /** The error that PostgreSQL raised, if `error` is a failed query. */

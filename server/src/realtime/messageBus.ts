@@ -3,10 +3,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql, type SQL } from 'drizzle-orm';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import type { Queryable } from '../db/connect';
+import { CONNECTION_TIMEOUT_MS, type Queryable } from '../db/connect';
 
 const CHANNEL = 'daycomb';
 const RECONNECT_DELAY_MS = 500;
+/** With the system's default, a connection that dies silently is noticed after two hours. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const LISTENER_RETRY_DELAYS_MS = [100, 1000];
 const MESSAGES_LOST = Symbol('messagesLost');
 
@@ -71,7 +73,12 @@ export class MessageBus {
   }
 
   async start(): Promise<void> {
-    const client = new pg.Client({ connectionString: this.connectionString, keepAlive: true });
+    const client = new pg.Client({
+      connectionString: this.connectionString,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    });
     this.client = client;
     client.on('notification', ({ payload = '[]' }) => {
       const [topicName, topicPayload] = JSON.parse(payload) as [string, unknown];

@@ -15,14 +15,34 @@ function failQuery() {
 
 test("one user's slow writes leave database connections for other users", async () => {
   const [slowUser, otherUser] = [await server.createUser(), await server.createUser()];
-  const testFinished = new Promise((resolve) => onTestFinished(() => resolve(undefined)));
-  for (let index = 0; index < 2 * server.context.settings.databasePoolSize; index++) {
-    void runUserWrite(server.context, slowUser.id, () => testFinished);
-  }
+  const controller = new AbortController();
+  const released = once(controller.signal, 'abort');
+  const slowWrites = Array.from({ length: 2 * server.context.settings.databasePoolSize }, () =>
+    runUserWrite(server.context, slowUser.id, () => released),
+  );
+  onTestFinished(async () => {
+    controller.abort();
+    await Promise.all(slowWrites);
+  });
 
   const { status } = await otherUser.request('POST', '/events', createEventInput());
 
   expect(status).toBe(200);
+});
+
+test('connections that are lost before BEGIN are returned to the pool', async () => {
+  const { db, settings } = server.context;
+  function cutConnection(client) {
+    client.connection.stream.destroy();
+  }
+
+  db.$client.on('acquire', cutConnection);
+  for (let index = 0; index < settings.databasePoolSize; index++) {
+    await expect(db.transaction(vi.fn())).rejects.toThrow();
+  }
+  db.$client.off('acquire', cutConnection);
+
+  expect((await fetch(`${server.url}/health`)).status).toBe(200);
 });
 
 test('a message relay whose query fails is retried', async () => {
