@@ -20,6 +20,8 @@ export const COLORS = {
 function readFont(weight: string): PDFKit.Mixins.PDFFontSource {
   const moduleName = `@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`;
   const font = parseFont(readFileSync(createRequire(import.meta.url).resolve(moduleName)));
+  // The first layout decodes the tables, so it runs at startup rather than during a request.
+  if ('layout' in font) font.layout('Invoice 1');
   // pdfkit accepts a fontkit font, but @types/pdfkit does not list it.
   return font as unknown as PDFKit.Mixins.PDFFontSource;
 }
