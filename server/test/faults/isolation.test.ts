@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { messagesTopic } from '../../src/chat/delivery';
 import { defineTopic, publish } from '../../src/realtime/messageBus';
 import { runUserWrite } from '../../src/sync/runWrite';
 import { createContactPair, expectFrames } from '../chat/support';
@@ -46,13 +47,13 @@ test('connections that are lost before BEGIN are returned to the pool', async ()
 });
 
 test('a message relay whose query fails is retried', async () => {
-  const { sender, conversationId, senderSocket, recipientSocket } = await createContactPair(server);
+  const { conversationId, senderSocket, recipientSocket } = await createContactPair(server);
   const { id } = await senderSocket.sendText(conversationId, 'Six');
   const select = vi.spyOn(server.context.db, 'select').mockImplementationOnce(failQuery);
 
-  await sender.call('PATCH', `/messages/${id}`, { body: 'Seven' });
+  await publish(server.context.db, messagesTopic, { type: 'message.changed', messageIds: [id] });
 
-  await expectFrames(recipientSocket, 'message.changed', [{ message: { body: 'Seven' } }]);
+  await expectFrames(recipientSocket, 'message.changed', [{ message: { id } }]);
   expect(select.mock.results[0].type).toBe('throw');
 });
 
