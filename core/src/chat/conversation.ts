@@ -61,6 +61,13 @@ export function getPeerId({ type, memberIds }: Conversation, userId: string): st
   return type === 'direct' ? memberIds.find((id) => id !== userId) : undefined;
 }
 
+/** `records` must hold the conversations of one user only, as a device does. */
+export function findDirectConversation(records: RecordReader, peerId: string) {
+  return records
+    .listBy(conversationKind, 'type', 'direct')
+    .find(({ memberIds }) => memberIds.includes(peerId));
+}
+
 /** The outbox lane that keeps a conversation's messages and commands in order. */
 export function getConversationLane({ id }: Pick<Conversation, 'id'>): string {
   return `chat/${id}`;

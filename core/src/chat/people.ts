@@ -10,7 +10,7 @@ import {
   type RecordReader,
 } from '../records';
 import { idSchema } from '../validation';
-import { conversationKind, getConversationLane } from './conversation';
+import { findDirectConversation, getConversationLane } from './conversation';
 
 /** What other users may know about an account. */
 export interface Profile {
@@ -62,9 +62,7 @@ export function isBlocked(records: RecordReader, otherUserId: string | null | un
 const otherUserSchema = Joi.object<{ otherUserId: string }>({ otherUserId: idSchema.required() });
 
 function findDirectLane({ otherUserId }: { otherUserId: string }, { records }: CommandContext) {
-  const conversation = records
-    .listBy(conversationKind, 'type', 'direct')
-    .find(({ memberIds }) => memberIds.includes(otherUserId));
+  const conversation = findDirectConversation(records, otherUserId);
   return conversation && getConversationLane(conversation);
 }
 

@@ -1,7 +1,7 @@
 import {
   acceptConversation,
   blockUser,
-  conversationKind,
+  findDirectConversation,
   isBlocked,
   isContact,
   leaveGroup,
@@ -37,9 +37,7 @@ export async function createAndOpenConversation(input: NewConversation): Promise
 }
 
 export async function openDirectChat(userId: string): Promise<void> {
-  const existing = getRecords()
-    .listBy(conversationKind, 'type', 'direct')
-    .find(({ memberIds }) => memberIds.includes(userId));
+  const existing = findDirectConversation(getRecords(), userId);
   if (existing) openFromChatList(existing.id);
   else await createAndOpenConversation({ id: createId(), type: 'direct', memberIds: [userId] });
 }

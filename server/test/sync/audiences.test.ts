@@ -13,15 +13,15 @@ const TIMEOUT_MS = STEP_COUNT * 1000;
 const server = setUpTestServer();
 
 async function createDevice() {
-  return { api: await server.createUser('max'), cursor: 0, records: {} };
+  return { api: await server.createUser('max'), cursor: 0, records: new Map() };
 }
 
 async function pullRecords(device) {
   const { cursor, changes } = await device.api.pullChanges(device.cursor);
   device.cursor = cursor;
   for (const { kind, id, record } of changes) {
-    if (record) device.records[`${kind} ${id}`] = record;
-    else delete device.records[`${kind} ${id}`];
+    if (record) device.records.set(`${kind} ${id}`, record);
+    else device.records.delete(`${kind} ${id}`);
   }
 }
 
@@ -34,7 +34,7 @@ async function readExpectedRecords(userId) {
       return records.map((record) => [`${syncedTable.kind.name} ${record.id}`, record]);
     }),
   );
-  return Object.fromEntries(entries.flat());
+  return new Map(entries.flat());
 }
 
 async function pickRequest({ api, records }, otherDevice, name, pickItem) {
@@ -46,7 +46,7 @@ async function pickRequest({ api, records }, otherDevice, name, pickItem) {
     name,
     pickItem,
     pickRecord: (kind) =>
-      records[pickItem(Object.keys(records).filter((key) => key.startsWith(`${kind} `)))] ?? {},
+      records.get(pickItem([...records.keys()].filter((key) => key.startsWith(`${kind} `)))) ?? {},
   });
   return pickItem(requests.flatMap(([weight, ...request]) => Array(weight).fill(request)));
 }
@@ -55,7 +55,9 @@ test(
   'after each random write, every device holds exactly the records that its user may see',
   async () => {
     const randomValues = fc.sample(fc.noBias(fc.nat()), STEP_COUNT * MAX_PICKS_PER_STEP);
-    const pickItem = (items) => items[randomValues.pop() % items.length];
+    function pickItem(items) {
+      return items[randomValues.pop() % items.length];
+    }
     const devices = await Promise.all(Array.from({ length: USER_COUNT }, createDevice));
 
     for (let step = 0; step < STEP_COUNT; step++) {

@@ -107,7 +107,7 @@ async function exportPdfs({ reader, directory }: BusinessScope, documentIds: Ite
   const pdfDirectory = directory.addDirectory('documents');
   for (const id of documentIds) {
     const details = await findDocumentDetails(reader.context, id);
-    // A draft can be deleted while the export runs.
+    // The business can be closed while the export runs.
     if (!details) continue;
     const { filename, content } = await renderPdf(reader.context, details);
     await pdfDirectory.addFile(filename, Readable.from(content));
