@@ -8,6 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DialogHost } from '@/components/ui/DialogHost';
 import { KeyboardFrame } from '@/components/ui/KeyboardFrame';
 import { NoticeHost } from '@/components/ui/NoticeHost';
+import { OverlayBackground } from '@/components/ui/OverlayBackground';
 import { reportError } from '@/stores/feedback';
 import { getServices } from '@/stores/runtime';
 import { useSession } from '@/stores/session';
@@ -41,9 +42,11 @@ export function App({ children }: Props) {
           <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
           <KeyboardFrame>
             <PaperProvider theme={paperTheme}>
-              <ErrorBoundary FallbackComponent={CrashScreen} onError={reportError}>
-                {session ? <SignedInApp key={session.userId} /> : <SignInScreen />}
-              </ErrorBoundary>
+              <OverlayBackground>
+                <ErrorBoundary FallbackComponent={CrashScreen} onError={reportError}>
+                  {session ? <SignedInApp key={session.userId} /> : <SignInScreen />}
+                </ErrorBoundary>
+              </OverlayBackground>
               <DialogHost />
             </PaperProvider>
           </KeyboardFrame>

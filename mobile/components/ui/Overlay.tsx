@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { registerOverlay } from '@/stores/overlays';
 
 type Props = {
   /** Read by screen readers. */
@@ -15,6 +16,7 @@ type Props = {
 export function Overlay({ label, isFullScreen, onDismiss, children }: Props) {
   const { t } = useTranslation();
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => registerOverlay(), []);
   return (
     <Portal>
       <Modal
