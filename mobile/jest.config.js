@@ -23,7 +23,11 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.ts'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      // Jest matches the wrong one of this package's wildcard exports.
+      '^chrono-node/en$': require.resolve('chrono-node/en'),
+    },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`],
   })),
 };

@@ -1,11 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
 import axios from 'axios';
+import { tokenStorage } from '@/platform/storage';
 import { addBusinessRecords } from './businessRecords';
 import { addChatRecords, INVITE_MESSAGE, MESSAGES } from './chatRecords';
-import { FeedBuilder, TODAY } from './fixtures';
+import { FeedBuilder, TODAY, USER } from './fixtures';
 import { addPersonalRecords } from './personalRecords';
 
 const MEDIA_URL = 'https://daycomb.test/signed';
+const TOKENS = { accessToken: 'access', refreshToken: 'refresh' };
 
 function buildFeedChanges() {
   const feed = new FeedBuilder();
@@ -21,8 +23,8 @@ function listResponses() {
   const summary = { lastMessage: INVITE_MESSAGE, rev, readSeq: 3, unreadCount: 2 };
   const card = { id, conversationId, senderId, ...invite, role: null, status: 'open' };
   return [
-    [/^\/sync\?cursor=0/, { cursor: 1, more: false, changes: buildFeedChanges() }],
-    [/^\/sync/, { cursor: 1, more: false, changes: [] }],
+    [/^\/sync\?cursor=0/, { epoch: 'first', cursor: 1, more: false, changes: buildFeedChanges() }],
+    [/^\/sync/, { epoch: 'first', cursor: 1, more: false, changes: [] }],
     [/^\/capabilities/, { accounting: true, cardPayments: true }],
     [/^\/conversations\?/, { summaries: [summary], more: false }],
     [/^\/conversations\/.+\/changes/, { messages: [], more: false, rev, readSeqs: {} }],
@@ -33,7 +35,7 @@ function listResponses() {
     [/^\/holidays\/countries/, { countries: [{ code: 'GB', name: 'Britain', regions: [] }] }],
     [/^\/holidays/, { holidays: [{ date: TODAY, name: 'Spring holiday' }] }],
     [/^\/route/, { durationSeconds: 1200 }],
-    [/^\/auth\/refresh/, { accessToken: 'access', refreshToken: 'refresh' }],
+    [/^\/auth\/refresh/, TOKENS],
   ];
 }
 
@@ -64,4 +66,8 @@ export function installMockServer() {
     if (!body) console.error(`No mock response matches path ${pathname}`);
     return { status: 200, headers: {}, data: JSON.stringify(body) };
   };
+}
+
+export function storeCredentials() {
+  return tokenStorage.write(JSON.stringify({ userId: USER.id, tokens: TOKENS }));
 }

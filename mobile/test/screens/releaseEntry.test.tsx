@@ -1,14 +1,15 @@
+// First, as in the entry: libraries read Intl when they load.
+import '@/platform/polyfills';
 import { recordError } from '@react-native-firebase/crashlytics';
 import { act, fireEvent, render, screen } from '@testing-library/react-native/pure';
 import * as Calendar from 'expo-calendar';
 import { AppRegistry } from 'react-native';
-import { tokenStorage } from '@/platform/storage';
 import { restoreSession } from '@/stores/authentication';
 import { openScreen, openTab } from '@/stores/navigation';
 import { getFeatures } from '@/stores/runtime';
 import { updateOverlaySettings } from '@/stores/travel/deviceCalendars';
-import { NOW, USER } from './fixtures';
-import { installMockServer } from './mockServer';
+import { NOW } from './fixtures';
+import { installMockServer, storeCredentials } from './mockServer';
 import { DEVICE_EVENT, SCREEN_CASES, TAB_CASES } from './screenCases';
 
 jest.useFakeTimers({ now: new Date(NOW) });
@@ -19,6 +20,12 @@ jest.spyOn(console, 'warn');
 async function runAndSettle(action) {
   await act(async () => action());
   await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+async function openZonePicker() {
+  await runAndSettle(() => openTab('Today'));
+  await runAndSettle(() => openScreen('NewEvent'));
+  await runAndSettle(() => fireEvent.press(screen.getByLabelText(/^Time zone/)));
 }
 
 function loadReleaseEntry() {
@@ -72,8 +79,7 @@ describe('signed in', () => {
   beforeAll(async () => {
     Calendar.getCalendars.mockResolvedValue([{ id: DEVICE_EVENT.calendarId, title: 'Work' }]);
     Calendar.listEvents.mockResolvedValue([DEVICE_EVENT]);
-    const tokens = { accessToken: 'access', refreshToken: 'refresh' };
-    await tokenStorage.write(JSON.stringify({ userId: USER.id, tokens }));
+    await storeCredentials();
     await runAndSettle(restoreSession);
     await runAndSettle(() => updateOverlaySettings({ isEnabled: true }));
   });
@@ -107,12 +113,16 @@ describe('signed in', () => {
   });
 
   test('a picker mounts above an editor', async () => {
-    await runAndSettle(() => openScreen('NewEvent'));
-
-    await runAndSettle(() => fireEvent.press(screen.getByLabelText(/^Time zone/)));
+    await openZonePicker();
 
     expect(listErrors()).toEqual([]);
     expect(getShownText()).toContain('Abidjan');
+  });
+
+  test('a picker hides the editor from screen readers', async () => {
+    await openZonePicker();
+
+    expect(screen.queryByLabelText('Title')).toBeNull();
   });
 
   test.each([

@@ -1,5 +1,5 @@
 import { INVITE_MESSAGE } from './chatRecords';
-import { getId, TODAY } from './fixtures';
+import { getId, NOW, TODAY } from './fixtures';
 
 const businessId = getId('business');
 const conversationId = getId('group');
@@ -29,6 +29,7 @@ export const SCREEN_CASES = {
   Settings: ['Sign out'],
   DeleteAccount: ['Haddad Heating'],
   UnsavedChanges: ['saved'],
+  Search: ['Search everything'],
   Plans: ['Max'],
   FileImport: ['Todoist'],
   AccountExport: ['Export'],
@@ -84,6 +85,7 @@ export const SCREEN_CASES = {
   Checklist: ['Drain the system', { jobId }],
   JobNoteEditor: ['Side gate', { jobId, id: getId('note') }],
   JobPhotos: ['Photo', { jobId, photoId: getId('photo') }],
+  ChooseJobForPhoto: ['Replace boiler', { storageKey: getId('image'), takenAt: NOW }],
   Signature: ['Clear', { jobId }],
   TimeEntryEditor: ['06:00', { jobId, id: getId('time entry') }],
   Timesheet: ['Replace boiler', { businessId }],
