@@ -1,7 +1,7 @@
 import type { CalendarEntry, TimeRange } from '@daycomb/core/calendar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GAP, getMarkColor, INSET } from '@/constants/theme';
+import { GAP, getMarkColor, INSET, MAX_CONTROL_FONT_SCALE } from '@/constants/theme';
 import { openEntry } from '@/stores/calendar/navigation';
 import { useClock, useLocale } from '@/stores/clock';
 import { joinDetails, useFormatter } from '@/stores/format';
@@ -35,9 +35,11 @@ export function EntryRow({ entry, day }: Props) {
   return (
     <Touchable onPress={() => openEntry(entry)} style={styles.row}>
       <Column gap={2} style={uses24HourClock ? styles.time : styles.wideTime}>
-        <Text size="label">{formatStart()}</Text>
+        <Text size="label" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {formatStart()}
+        </Text>
         {!coversDay && entry.end > entry.start && entry.end <= day.end && (
-          <Text size="caption" tone="secondary">
+          <Text size="caption" tone="secondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {formatTime(entry.end)}
           </Text>
         )}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../common/Button';
-import { Column, Row } from '../common/Layout';
+import { RowWithButton } from '../ui/RowWithButton';
 
 type Props = {
   label: string;
@@ -15,19 +15,17 @@ type Props = {
 /** A row beside the one button that resolves it. */
 export function ActionRow({ label, subject, onPress, children }: Props) {
   const { t } = useTranslation();
-  return (
-    <Row align="stretch">
-      <Column fills>{children}</Column>
-      <Button
-        isCompact
-        variant="primary"
-        label={label}
-        aria-label={t('day.actionLabel', { label, subject })}
-        onPress={onPress}
-        style={styles.button}
-      />
-    </Row>
+  const button = (
+    <Button
+      isCompact
+      variant="primary"
+      label={label}
+      aria-label={t('day.actionLabel', { label, subject })}
+      onPress={onPress}
+      style={styles.button}
+    />
   );
+  return <RowWithButton button={button}>{children}</RowWithButton>;
 }
 
 const styles = StyleSheet.create({ button: { minWidth: 78 } });

@@ -20,6 +20,7 @@ import { Text } from '../common/Text';
 import { ListRow } from '../ui/ListRow';
 import { STATUS_TONES } from './StatusChip';
 import { StyleSheet } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/theme';
 
 type Props = {
   document: BusinessDocument;
@@ -49,12 +50,13 @@ export const DocumentRow = memo(function DocumentRow({ document, hidesClient, de
       onPress={() => openDocument(document.id)}
       trailing={
         <Column gap={2} style={styles.amount}>
-          <Text size="label" align="right">
+          <Text size="label" align="right" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {status === 'partially_paid' ? t('documents.owed.remaining', { amount }) : amount}
           </Text>
           <Text
             size="caption"
             align="right"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             tone={overdueDayCount > 0 ? 'bad' : STATUS_TONES[status]}
           >
             {overdueDayCount > 0

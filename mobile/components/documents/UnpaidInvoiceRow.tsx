@@ -4,9 +4,8 @@ import { useClock } from '@/stores/clock';
 import { getDocumentTitle, toDeviceDate, useBusinessToday } from '@/stores/documents/selectors';
 import { remindClient } from '@/stores/documents/sending';
 import { useFormatter } from '@/stores/format';
-import { useIsLargeText } from '@/stores/textScale';
 import { Button } from '../common/Button';
-import { Column, Row } from '../common/Layout';
+import { RowWithButton } from '../ui/RowWithButton';
 import { DocumentRow } from './DocumentRow';
 
 type Props = { invoice: BusinessDocument };
@@ -17,8 +16,6 @@ export function UnpaidInvoiceRow({ invoice }: Props) {
   const { formatDate } = useFormatter();
   const isLate = isOverdue(invoice, useBusinessToday(invoice.businessId));
   const deviceToday = useClock((clock) => clock.today);
-  const isLargeText = useIsLargeText();
-  const Container = isLargeText ? Column : Row;
   const { mail, dueDate } = invoice;
   const reminderDate =
     mail?.isReminder && mail.status !== 'failed' ? toDeviceDate(mail.requestedAt) : undefined;
@@ -33,20 +30,18 @@ export function UnpaidInvoiceRow({ invoice }: Props) {
     );
   }
 
+  const remindButton = isLate && reminderDate !== deviceToday && (
+    <Button
+      isCompact
+      variant="primary"
+      label={t('documents.actions.remind')}
+      aria-label={t('documents.actions.remindAbout', { title: getDocumentTitle(invoice) })}
+      onPress={() => remindClient(invoice)}
+    />
+  );
   return (
-    <Container align="stretch">
-      <Column fills={!isLargeText}>
-        <DocumentRow document={invoice} detail={getDetail()} />
-      </Column>
-      {isLate && reminderDate !== deviceToday && (
-        <Button
-          isCompact
-          variant="primary"
-          label={t('documents.actions.remind')}
-          aria-label={t('documents.actions.remindAbout', { title: getDocumentTitle(invoice) })}
-          onPress={() => remindClient(invoice)}
-        />
-      )}
-    </Container>
+    <RowWithButton button={remindButton}>
+      <DocumentRow document={invoice} detail={getDetail()} />
+    </RowWithButton>
   );
 }

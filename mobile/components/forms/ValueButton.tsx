@@ -25,7 +25,7 @@ export function ValueButton({ label, text, leading, icon, onPress }: Props) {
       style={styles.button}
     >
       {leading}
-      <Text size="label" fills>
+      <Text size="label" fills numberOfLines={3}>
         {text}
       </Text>
       {icon && <Icon name={icon} size={20} />}

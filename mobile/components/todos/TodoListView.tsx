@@ -100,6 +100,7 @@ export function TodoListView({ list }: Props) {
   return (
     <>
       <HeaderCard
+        isPinned
         title={list.name}
         subtitle={summary}
         accessory={<Button isCompact icon="sort" label={sortLabel} onPress={toggleSort} />}

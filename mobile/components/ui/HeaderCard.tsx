@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsLargeText } from '@/stores/textScale';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Layout';
@@ -11,11 +12,13 @@ type Props = {
   accessory?: ReactNode;
   /** Takes the spare height, which moves the rest of the screen down to the thumb. */
   grows?: boolean;
+  /** For a card that does not scroll: truncates a title that would crowd out the content. */
+  isPinned?: boolean;
   children?: ReactNode;
 };
 
 /** The overview card at the top of a screen. */
-export function HeaderCard({ title, subtitle, accessory, grows, children }: Props) {
+export function HeaderCard({ title, subtitle, accessory, grows, isPinned, children }: Props) {
   const isLargeText = useIsLargeText();
   const subtitleText = subtitle ? (
     <Text size="caption" tone="secondary">
@@ -24,9 +27,9 @@ export function HeaderCard({ title, subtitle, accessory, grows, children }: Prop
   ) : null;
   return (
     <Card grows={grows}>
-      <Row align="flex-start">
-        <Column fills>
-          <Text role="heading" size="title">
+      <Row align="flex-start" wraps={isLargeText}>
+        <Column fills={!isLargeText} style={styles.text}>
+          <Text role="heading" size="title" numberOfLines={isPinned ? 2 : undefined}>
             {title}
           </Text>
           {!isLargeText && subtitleText}
@@ -38,3 +41,5 @@ export function HeaderCard({ title, subtitle, accessory, grows, children }: Prop
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ text: { flexGrow: 1, maxWidth: '100%' } });

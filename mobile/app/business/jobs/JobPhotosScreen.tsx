@@ -89,6 +89,7 @@ function JobPhotoViewer({ job, photos, photo, onSelect }: Props) {
   return (
     <Screen scrolls={false} footer={footer}>
       <HeaderCard
+        isPinned
         title={job.title}
         subtitle={joinDetails(authorName, formatDateTime(takenAt))}
         accessory={

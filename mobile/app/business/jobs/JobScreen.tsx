@@ -17,23 +17,27 @@ import { Screen } from '@/components/ui/Screen';
 import { useMembership } from '@/stores/business/membership';
 import type { ScreenProps } from '@/stores/navigation';
 import { useRecord } from '@/stores/records';
+import { useIsLargeText } from '@/stores/textScale';
 
 export function JobScreen({ route }: ScreenProps<'Job'>) {
   const { t } = useTranslation();
   const job = useRecord(jobKind, route.params.id);
   const membership = useMembership(job?.businessId);
+  const isLargeText = useIsLargeText();
   if (!job || !membership) return <MissingRecordScreen />;
 
   const { business, isAdmin } = membership;
+  // With large text, a timer in the footer would leave no room for the job.
   const footer = (
     <>
-      <JobTimer job={job} />
+      {!isLargeText && <JobTimer job={job} />}
       <JobActionBar job={job} isAdmin={isAdmin} />
     </>
   );
   return (
     <Screen footer={footer}>
       <JobOverviewCard job={job} />
+      {isLargeText && <JobTimer job={job} />}
       <ReadOnlyBanner business={business} />
       {job.notes && (
         <Card title={t('business.jobs.fields.notes')}>
