@@ -1,5 +1,5 @@
 import type { User } from '../accounts';
-import { defineKind } from '../records';
+import { defineKind, type Change } from '../records';
 import type { Instant } from '../time';
 
 export interface BusinessFields {
@@ -52,3 +52,13 @@ export interface DocumentNumbers extends NextDocumentNumbers {
 
 export const businessKind = defineKind<Business>('business');
 export const documentNumbersKind = defineKind<DocumentNumbers>('documentNumbers');
+
+/** The businesses to which `changes` give a new owner. */
+export function listTransferredBusinessIds(changes: Change[]): string[] {
+  return changes
+    .filter(
+      (change) =>
+        change.kind === businessKind.name && change.type === 'update' && 'ownerId' in change.fields,
+    )
+    .map(({ id }) => id);
+}

@@ -1,5 +1,5 @@
 import type { LedgerMapping } from '@daycomb/core/accounting';
-import { businessKind, type TeamRole } from '@daycomb/core/business';
+import { listTransferredBusinessIds, type TeamRole } from '@daycomb/core/business';
 import { createConflictError, createInputError } from '@daycomb/core/errors';
 import { assertPlanFeature, getActivePlan } from '@daycomb/core/plans';
 import type { Change } from '@daycomb/core/records';
@@ -114,9 +114,8 @@ export async function disconnectOrganisation(write: UserWrite, businessId: strin
 
 /** The tokens act as the previous owner's Xero user, who can no longer disconnect the business. */
 export async function disconnectTransferredBusinesses(write: Write, changes: Change[]) {
-  for (const change of changes) {
-    const isBusinessUpdate = change.kind === businessKind.name && change.type === 'update';
-    if (isBusinessUpdate && 'ownerId' in change.fields) await releaseConnection(write, change.id);
+  for (const businessId of listTransferredBusinessIds(changes)) {
+    await releaseConnection(write, businessId);
   }
 }
 

@@ -2,6 +2,7 @@ import { createBusiness, deleteBusiness, updateBusiness } from '@daycomb/core/bu
 import { eq } from 'drizzle-orm';
 import { requireMedia } from '../media/access';
 import { serveCommand } from '../sync/commandRoute';
+import { assertNoOpenCharge } from '../terminal/cardAccounts';
 import { loadMembership } from './access';
 import { loadDocumentNumbers } from './documentNumbers';
 import { syncedBusinesses } from './synced';
@@ -22,6 +23,9 @@ export const businessCommands = [
     },
   }),
   serveCommand(deleteBusiness, {
-    prepare: (write, { id }) => loadMembership(write, id, 'owner', 'no key update'),
+    async prepare(write, { id }) {
+      await loadMembership(write, id, 'owner', 'no key update');
+      await assertNoOpenCharge(write, id);
+    },
   }),
 ];

@@ -1,6 +1,7 @@
 import { memoizePerServer } from '../context';
 import type { ServerFeature } from '../feature';
 import { LeasedJobWorker } from '../leasedJobs/worker';
+import { deactivateTransferredAccounts } from './cardAccounts';
 import { chargeJob } from './chargeJob';
 import { addChargeRoutes } from './chargeRoutes';
 import { addSetupRoutes } from './setupRoutes';
@@ -16,6 +17,8 @@ export const terminalFeature: ServerFeature = {
     addSetupRoutes(router, context);
     addChargeRoutes(router, context);
   },
+
+  onChanges: deactivateTransferredAccounts,
 
   onStart(context) {
     if (context.adapters.cardProcessor) getWorker(context).start();

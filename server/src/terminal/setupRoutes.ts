@@ -1,7 +1,6 @@
 import { createConflictError, createInputError } from '@daycomb/core/errors';
 import { createRecord, deleteRecord } from '@daycomb/core/records';
 import {
-  cardAccountKind,
   cardActivationSchema,
   cardEnrolmentSchema,
   cardTerminalKind,
@@ -10,7 +9,6 @@ import {
   type CardEnrolment,
 } from '@daycomb/core/terminal';
 import { idInputSchema } from '@daycomb/core/validation';
-import { and, eq } from 'drizzle-orm';
 import type { Router } from 'express';
 import { loadMembership, readBusinessId } from '../business/access';
 import type { ServerContext } from '../context';
@@ -19,19 +17,11 @@ import { readInput, respondWithWrite } from '../sync/commandRoute';
 import { runUserWrite } from '../sync/runWrite';
 import type { UserWrite } from '../sync/write';
 import { assertCardAccess, readTerminalAddress, requireCardProcessor } from './access';
-import { isOpen } from './settleCharge';
+import { assertNoOpenCharge, deactivateAccount } from './cardAccounts';
 import { syncedCardAccounts, syncedCardTerminals } from './synced';
-import { cardAccounts, cardCharges, cardTerminals } from './tables';
+import { cardAccounts, cardTerminals } from './tables';
 
 const ENROLMENT_RATE_LIMIT = { name: 'cardEnrolment', maxCount: 10, windowSeconds: 60 };
-
-async function assertNoOpenCharge({ db }: UserWrite, businessId: string): Promise<void> {
-  const openCount = await db.$count(
-    cardCharges,
-    and(eq(cardCharges.businessId, businessId), isOpen),
-  );
-  if (openCount > 0) throw createConflictError('A card payment is in progress. Finish it first.');
-}
 
 async function activateAccount(write: UserWrite, activation: CardActivation) {
   const { businessId: id, merchantAccount, apiKey } = activation;
@@ -86,10 +76,8 @@ export function addSetupRoutes(router: Router, context: ServerContext): void {
   router.delete('/card-accounts/:id', (request, response) => {
     const { id } = readInput(request, idInputSchema);
     return respondWithWrite(context, response, async (write) => {
-      // The exclusive lock keeps a payment from starting after the check below.
       await loadMembership(write, id, 'owner', 'no key update');
-      await assertNoOpenCharge(write, id);
-      await write.apply([deleteRecord(cardAccountKind, id)]);
+      await deactivateAccount(write, id);
     });
   });
 
