@@ -59,6 +59,14 @@ function readTime({ text }: ParsedResult, components: ParsedComponents, zone: st
     : time;
 }
 
+/** The parser can leave the end of "28 December to 2 January" in the year of its start. */
+function readEndDate(end: ParsedComponents, startDate: LocalDate, zone: string): LocalDate {
+  const endDate = toWallTime(end, zone).slice(0, 10);
+  if (endDate >= startDate) return endDate;
+  const monthStart = `${Number(startDate.slice(0, 4)) + 1}${endDate.slice(4, 8)}01`;
+  return addDays(monthStart, Number(endDate.slice(8)) - 1);
+}
+
 function removePhrase(text: string, phrase: string | undefined): string {
   const index = phrase ? text.indexOf(phrase) : -1;
   if (!phrase || index < 0) return text;
@@ -98,7 +106,7 @@ export function parseSchedule(
     title: title.replace(/\s+/g, ' ').replace(/^[\s,:–-]+|[\s,]+$/g, ''),
     date,
     time,
-    endDate: dateResult?.end ? toWallTime(dateResult.end, zone).slice(0, 10) : null,
+    endDate: dateResult?.end && date ? readEndDate(dateResult.end, date, zone) : null,
     endTime:
       timeResult?.end && hasTime(timeResult.end)
         ? readTime(timeResult, timeResult.end, zone)
