@@ -13,7 +13,7 @@ export const handleSchema = textSchema
   .message('Use 3 to 30 letters, numbers or underscores')
   .label('Handle');
 
-export const displayNameSchema = textSchema.max(60).label('Name');
+const displayNameSchema = textSchema.max(60).label('Name');
 
 export type AccountFields = Partial<
   Pick<

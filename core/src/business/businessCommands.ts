@@ -18,7 +18,7 @@ import { contactFieldSchemas } from './contactSchemas';
 import { requireMembership, requireWriteAccess } from './team/membership';
 import { getTeamMemberId, teamMemberKind } from './team/teamMember';
 
-export const MAX_OWNED_BUSINESS_COUNT = 10;
+const MAX_OWNED_BUSINESS_COUNT = 10;
 
 export type BusinessSettings = BusinessFields & NextDocumentNumbers;
 

@@ -13,7 +13,7 @@ import {
 import { idInputSchema, idSchema, textSchema } from '../validation';
 import { eventKind } from './event';
 
-export const MAX_CATEGORY_COUNT = 100;
+const MAX_CATEGORY_COUNT = 100;
 export const CATEGORY_COLORS = { work: '#1F4FD8', family: '#B81F66', self: '#007054' };
 
 export interface Category {
@@ -29,7 +29,7 @@ export type CategoryFields = Pick<Category, 'name' | 'color'>;
 
 export const categoryKind = defineKind<Category>('category');
 
-export const categoryFieldSchemas = {
+const categoryFieldSchemas = {
   name: textSchema.max(30).label('Name'),
   color: Joi.string()
     .uppercase()

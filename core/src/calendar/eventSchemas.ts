@@ -41,7 +41,7 @@ const dateOrInstantSchema = Joi.alternatives().conditional(Joi.string().length(D
   otherwise: instantSchema,
 });
 
-export const remindersSchema = Joi.array()
+const remindersSchema = Joi.array()
   .items(Joi.number().integer().min(0).max(MAX_REMINDER_MINUTES).label('A reminder'))
   .unique()
   .max(MAX_REMINDER_COUNT)

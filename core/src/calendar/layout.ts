@@ -17,7 +17,7 @@ import {
 } from './entry';
 
 /** A shorter entry is drawn at this length, so it is laid out at this length too. */
-export const MIN_BLOCK_MINUTES = 30;
+const MIN_BLOCK_MINUTES = 30;
 
 /** Wall-clock minutes from midnight. */
 export interface MinuteRange {

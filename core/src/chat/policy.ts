@@ -36,7 +36,7 @@ export interface ConversationFacts {
 export type SendDecision = 'deliver' | 'request' | 'accept';
 
 /** One refusal for a block, a decline and the "nobody" policy, so that none can be told apart. */
-export function createNotAcceptingError(): Refusal {
+function createNotAcceptingError(): Refusal {
   return createForbiddenError("This person isn't accepting messages", 'not_accepting');
 }
 
@@ -51,7 +51,7 @@ export function findInvitationRefusal(relationship: Relationship): Refusal | und
   return undefined;
 }
 
-export function findDirectMessageRefusal(
+function findDirectMessageRefusal(
   relationship: Relationship,
   kind: MessageKind,
 ): Refusal | undefined {
@@ -65,12 +65,12 @@ export function findDirectMessageRefusal(
   return undefined;
 }
 
-export function findMember(facts: ConversationFacts, userId: string): MemberFacts | undefined {
+function findMember(facts: ConversationFacts, userId: string): MemberFacts | undefined {
   return facts.members.find((member) => member.userId === userId);
 }
 
 /** A message request can be read before it is accepted; a group cannot. */
-export function canReadMessages(type: ConversationType, status: MemberStatus): boolean {
+function canReadMessages(type: ConversationType, status: MemberStatus): boolean {
   return status === 'active' || (type === 'direct' && status !== 'hidden');
 }
 

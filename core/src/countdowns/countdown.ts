@@ -21,7 +21,7 @@ export interface Countdown {
 export const countdownKind = defineKind<Countdown>('countdown');
 
 /** A countdown to a date ends at that date's midnight wherever the device is. */
-export function localizeCountdown(countdown: Countdown, zone: string): Countdown {
+function localizeCountdown(countdown: Countdown, zone: string): Countdown {
   const { targetDate } = countdown;
   return targetDate ? { ...countdown, targetAt: getDayStart(targetDate, zone) } : countdown;
 }

@@ -31,7 +31,7 @@ export function countDaysOverdue(document: BusinessDocument, today: LocalDate): 
   return isOverdue(document, today) ? countDaysBetween(document.dueDate ?? today, today) : 0;
 }
 
-export function getAgeRange(document: BusinessDocument, today: LocalDate): AgeRange {
+function getAgeRange(document: BusinessDocument, today: LocalDate): AgeRange {
   const dayCount = countDaysOverdue(document, today);
   if (dayCount === 0) return 'notDue';
   if (dayCount <= 30) return 'upTo30';

@@ -53,7 +53,7 @@ export function isTargetReached({ count, target }: HabitDay): boolean {
   return count >= target;
 }
 
-export function getChartStart(today: LocalDate, firstWeekday: number): LocalDate {
+function getChartStart(today: LocalDate, firstWeekday: number): LocalDate {
   return addDays(getWeekStart(today, firstWeekday), -7 * (CHART_WEEK_COUNT - 1));
 }
 

@@ -23,7 +23,7 @@ import {
 import { idInputSchema, idSchema, textSchema } from '../validation';
 import { createParticipant } from './participants';
 
-export const MAX_OWNED_CALENDAR_COUNT = 50;
+const MAX_OWNED_CALENDAR_COUNT = 50;
 
 type MemberKey = Pick<CalendarMember, 'calendarId' | 'userId'>;
 

@@ -3,7 +3,7 @@ import { profileKind } from '../chat';
 import { createConflictError } from '../errors';
 import type { RecordReader } from '../records';
 
-export const MAX_PARTICIPANT_COUNT = 100;
+const MAX_PARTICIPANT_COUNT = 100;
 
 interface NewParticipant {
   targetId: string;

@@ -10,7 +10,7 @@ import { createMemoryStorage } from './memoryStorage';
 const CALENDAR_COMMANDS = Object.values(calendar).filter((value) => value.getChanges);
 
 /** The app's sync engine against a real server, over a network that the test controls. */
-export class SimulatedDevice {
+class SimulatedDevice {
   network: 'online' | 'offline' | 'losesResponses' = 'online';
   clockOffsetMs = 0;
   storage = createMemoryStorage();

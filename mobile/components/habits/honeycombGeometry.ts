@@ -2,7 +2,7 @@ import { CHART_WEEK_COUNT, type HabitDay } from '@daycomb/core/habits';
 
 const COLUMN_PITCH = 20;
 const ROW_PITCH = 17.3;
-export const CELL_RADIUS = 9.4;
+const CELL_RADIUS = 9.4;
 export const SELECTION_RADIUS = 11.8;
 /** From the edge of the chart to the centre of its first cell. */
 export const CHART_MARGIN = 13;

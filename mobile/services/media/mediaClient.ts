@@ -13,7 +13,7 @@ import type { LocalFile } from '../interfaces/device';
 import type { MediaStorage } from '../interfaces/media';
 import type { Session } from '../session';
 
-export const UPLOAD_TRANSPORT = 'upload';
+const UPLOAD_TRANSPORT = 'upload';
 
 export type MediaClientServices = Pick<
   Services,

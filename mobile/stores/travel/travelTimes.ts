@@ -6,10 +6,8 @@ import {
   type Place,
   type RouteQuery,
 } from '@daycomb/core/travel';
-import { useCallback } from 'react';
 import type { ApiClient } from '@/services/api/apiClient';
 import { reportError } from '../feedback';
-import { useRemoteData } from '../remoteData';
 import { getSession } from '../session';
 
 const STORAGE_KEY = 'travel-times';
@@ -66,21 +64,4 @@ export async function getTravelMinutes(
   return getOrCreate(pendingLookups, routeKey, () =>
     readThroughCache(routeKey, { from, to, mode }).finally(() => pendingLookups.delete(routeKey)),
   );
-}
-
-/** `getTravelMinutes` for components. Undefined while loading. */
-export function useTravelMinutes(
-  origin: Endpoint | undefined,
-  destination: Endpoint | undefined,
-  mode: TravelMode,
-): number | null | undefined {
-  const { lat: fromLat = null, lng: fromLng = null } = origin ?? {};
-  const { lat: toLat = null, lng: toLng = null } = destination ?? {};
-  const { data = null, isLoading } = useRemoteData(
-    useCallback(
-      () => getTravelMinutes({ lat: fromLat, lng: fromLng }, { lat: toLat, lng: toLng }, mode),
-      [fromLat, fromLng, toLat, toLng, mode],
-    ),
-  );
-  return isLoading ? undefined : data;
 }

@@ -43,7 +43,7 @@ export interface LabelledValue {
 /** A document as the client reads it. The PDF, the web page and the mail all print this. */
 export type DocumentView = ReturnType<typeof createDocumentView>;
 
-export function formatLongDate(date: LocalDate): string {
+function formatLongDate(date: LocalDate): string {
   return format(parseISO(date), 'd MMMM yyyy');
 }
 

@@ -16,7 +16,7 @@ import { syncedHabitLogs, syncedHabits } from './synced';
 import { habitLogs, habits } from './tables';
 
 /** The plan's limit depends on all of the user's habits. */
-export function loadHabits(write: UserWrite) {
+function loadHabits(write: UserWrite) {
   return write.loadWhere(syncedHabits, eq(habits.userId, write.userId));
 }
 

@@ -19,7 +19,7 @@ import type { UserWrite } from '../sync/write';
 import { syncedTodoLists, syncedTodos } from './synced';
 import { todoLists, todos } from './tables';
 
-export function loadTodoLists(write: UserWrite) {
+function loadTodoLists(write: UserWrite) {
   return write.loadWhere(syncedTodoLists, eq(todoLists.userId, write.userId));
 }
 

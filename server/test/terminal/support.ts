@@ -8,7 +8,7 @@ import { createTestBusiness } from './testBusiness';
 
 export const CREDENTIALS = { merchantAccount: 'AshHeatingPOS', apiKey: TERMINAL_API_KEY };
 
-export async function enrolTerminal(server: ScratchServer, owner: ApiClient, businessId: string) {
+async function enrolTerminal(server: ScratchServer, owner: ApiClient, businessId: string) {
   const poiId = `phone-${randomUUID()}`;
   await owner.call('PUT', `/card-accounts/${businessId}`, CREDENTIALS);
   const { id: terminalId } = await owner.call('POST', '/card-terminals', { businessId, poiId });

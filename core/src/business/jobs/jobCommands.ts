@@ -30,8 +30,8 @@ import {
 } from './job';
 import { checklistItemKind } from './jobRecords';
 
-export const MAX_JOB_DURATION_MINUTES = 28 * MINUTES_PER_DAY;
-export const MAX_ASSIGNEE_COUNT = 50;
+const MAX_JOB_DURATION_MINUTES = 28 * MINUTES_PER_DAY;
+const MAX_ASSIGNEE_COUNT = 50;
 
 export const JOB_DEFAULTS = {
   ...EMPTY_ADDRESS,

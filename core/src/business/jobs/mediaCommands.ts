@@ -17,7 +17,7 @@ import {
   type Signature,
 } from './jobRecords';
 
-export const MAX_JOB_PHOTO_COUNT = 200;
+const MAX_JOB_PHOTO_COUNT = 200;
 
 const PHOTO_LANE = 'jobPhoto';
 

@@ -12,7 +12,7 @@ import { idInputSchema, idSchema, instantSchema, textSchema } from '../../valida
 import { assertAuthorOrAdmin, assertJobWritable, requireChildCapacity } from './jobAccess';
 import { jobNoteKind, type JobNote } from './jobRecords';
 
-export const MAX_JOB_NOTE_COUNT = 500;
+const MAX_JOB_NOTE_COUNT = 500;
 
 const noteTextSchema = textSchema.max(5000).required().label('Note');
 

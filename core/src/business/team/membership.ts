@@ -48,7 +48,7 @@ export function listCountedMembers(records: RecordReader, businessId: string) {
 }
 
 /** The user ids of the newest members, above the limit of `plan`. */
-export function getReadOnlyUserIds(records: RecordReader, businessId: string, plan: Plan) {
+function getReadOnlyUserIds(records: RecordReader, businessId: string, plan: Plan) {
   const items = listCountedMembers(records, businessId).map(({ userId, invitedAt }) => ({
     id: userId,
     createdAt: invitedAt,

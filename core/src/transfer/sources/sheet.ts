@@ -23,7 +23,7 @@ export type ColumnSelector = string | RegExp;
 export type CellGetter = (selector: ColumnSelector) => string;
 
 /** Drops case, accents and punctuation: "E-mail 1 - Value" becomes "email1value". */
-export function toColumnKey(label: string): string {
+function toColumnKey(label: string): string {
   return normalizeText(label).replace(/[^a-z0-9]/g, '');
 }
 
