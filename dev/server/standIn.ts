@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -34,8 +35,16 @@ export async function listenOnFreePort(listener?: RequestListener): Promise<Loca
   return { url: `http://${LOOPBACK_HOST}:${port}`, port, stop };
 }
 
+/** A port to listen on later. It is below the ephemeral range, so the system will not assign it. */
 export async function findFreePort(): Promise<number> {
-  const probe = await listenOnFreePort();
-  await probe.stop();
-  return probe.port;
+  const port = randomInt(20_000, 32_000);
+  const probe = createServer().listen(port, LOOPBACK_HOST);
+  try {
+    await once(probe, 'listening');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'EADDRINUSE') return findFreePort();
+    throw error;
+  }
+  await once(probe.close(), 'close');
+  return port;
 }
