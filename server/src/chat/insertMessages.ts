@@ -63,6 +63,28 @@ const PUBLISH_MESSAGES = sql`
   select json_agg(json_build_array(id, seq)) as seqs, ${publishExpression(messagesTopic, NOTIFICATION)}
   from inserted having count(*) > 0`;
 
+/** Nulls become undefined, which JSON omits: most columns of a text message are null. */
+function toInputRow(message: Message, version: number, ordinal: number) {
+  const { id, conversationId, senderId, clientId, kind, body, sentAt } = message;
+  return {
+    version,
+    ordinal,
+    id,
+    conversationId,
+    senderId,
+    clientId,
+    kind,
+    body,
+    sentAt,
+    attachmentKey: message.attachmentKey ?? undefined,
+    fileName: message.fileName ?? undefined,
+    sizeBytes: message.sizeBytes ?? undefined,
+    invite: message.invite ?? undefined,
+    aspectRatio: message.aspectRatio ?? undefined,
+    replyToSeq: message.replyToSeq ?? undefined,
+  };
+}
+
 export function prepareMessageInserter(db: Queryable): MessageInserter {
   const published = db
     .$with('published', { seqs: sql<[id: string, seq: number][]>`seqs`.as('seqs') })
@@ -81,7 +103,7 @@ export function prepareMessageInserter(db: Queryable): MessageInserter {
 
   return async (groups, originId) => {
     const rows = groups.flatMap(({ version, messages }) =>
-      messages.map((message, index) => ({ version, ordinal: index + 1, ...message })),
+      messages.map((message, index) => toInputRow(message, version, index + 1)),
     );
     const [result] = await statement.execute({ rows: JSON.stringify(rows), originId });
     return new Map(result?.seqs);

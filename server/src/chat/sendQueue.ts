@@ -117,10 +117,12 @@ export class SendQueue {
 
   private async commitBatch(groups: SendGroup[]): Promise<Delivery[]> {
     const sentAt = this.context.adapters.clock.now().toISOString();
-    const batch = groups.map((group) => ({
-      ...group,
-      version: group.facts.version,
-      messages: group.sends.map(({ input, connection }) =>
+    const batch = groups.map(({ conversationId, facts, sends }) => ({
+      conversationId,
+      facts,
+      sends,
+      version: facts.version,
+      messages: sends.map(({ input, connection }) =>
         createMessage(input, { id: randomUUID(), seq: 0, senderId: connection.userId, sentAt }),
       ),
     }));
@@ -135,7 +137,7 @@ export class SendQueue {
       for (const [index, send] of sends.entries()) {
         const message = messages[index];
         const seq = message && seqs.get(message.id);
-        if (seq) deliveries.push({ message: { ...message, seq }, facts, send });
+        if (seq) deliveries.push({ message: Object.assign(message, { seq }), facts, send });
         else skippedSends.push(send);
       }
       if (skippedSends.length > 0) void this.commitSeparately(conversationId, skippedSends);
