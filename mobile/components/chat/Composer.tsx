@@ -34,7 +34,7 @@ export function Composer({ conversationId, onSend }: Props) {
     if (targetKey) inputRef.current?.focus();
   }, [targetKey]);
 
-  function submit() {
+  function handleSend() {
     submitDraft(conversationId);
     setContentHeight(0);
     if (!edit) onSend();
@@ -92,7 +92,7 @@ export function Composer({ conversationId, onSend }: Props) {
           icon={edit ? 'check' : 'send'}
           label={t(edit ? 'common.save' : 'chat.composer.send')}
           disabled={length === 0 || excessCount > 0}
-          onPress={submit}
+          onPress={handleSend}
         />
       </BottomBar>
     </>

@@ -18,15 +18,15 @@ export function RequestBar({ conversation, membership }: Props) {
   const requesterId = getRequesterId(conversation, membership);
   const name = useRecords((records) => getMemberName(records, requesterId));
 
-  function decline() {
+  function handleDecline() {
     runCommand(declineConversation, { id: conversation.id });
     goBack();
   }
 
-  async function block(userId: string) {
+  async function handleBlock(userId: string) {
     if (!(await confirmBlock(userId))) return;
     // A message request stays pending, so that unblocking brings it back.
-    if (conversation.type === 'group') decline();
+    if (conversation.type === 'group') handleDecline();
     else goBack();
   }
 
@@ -45,10 +45,10 @@ export function RequestBar({ conversation, membership }: Props) {
             fills
             variant="destructive"
             label={t('chat.block.action')}
-            onPress={() => block(requesterId)}
+            onPress={() => handleBlock(requesterId)}
           />
         )}
-        <Button fills label={t('chat.request.decline')} onPress={decline} />
+        <Button fills label={t('chat.request.decline')} onPress={handleDecline} />
       </Row>
       <BottomBar>
         <Button

@@ -28,7 +28,7 @@ export function dismissChatNotification(conversationId: string): void {
   getServices().push.dismiss(getNotificationKey(conversationId)).catch(reportError);
 }
 
-async function notify(membership: Membership, detail: string | false, body: string) {
+async function showChatNotification(membership: Membership, detail: string | false, body: string) {
   const { conversationId, status, isMuted } = membership;
   const conversation = getRecords().get(conversationKind, conversationId);
   const isSilentRequest = status !== 'active' && getUser().messagePolicy !== 'everyone';
@@ -59,7 +59,7 @@ export async function notifyOfMessage(session: Session, summary: ConversationSum
   if (!membership || session !== useSession.getState().session) return;
   const text = getMessagePreview(lastMessage);
   const unreadDetail = unreadCount > 1 && t('chat.list.unread', { count: unreadCount });
-  await notify(
+  await showChatNotification(
     membership,
     membership.status === 'pending' ? t('chat.request.title') : unreadDetail,
     isGroup() ? t('chat.list.preview', { name: getMemberName(records, senderId), text }) : text,
@@ -85,7 +85,9 @@ export function monitorGroupInvitations({ sync }: Session): Unsubscribe {
     invitations = listInvitations();
     for (const invitation of invitations.filter(({ id }) => !knownIds.includes(id))) {
       const name = getMemberName(records, invitation.invitedById);
-      notify(invitation, false, t('chat.request.invitedBy', { name })).catch(reportError);
+      showChatNotification(invitation, false, t('chat.request.invitedBy', { name })).catch(
+        reportError,
+      );
     }
   });
 }

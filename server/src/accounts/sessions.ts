@@ -8,7 +8,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import { memoizePerServer, type ServerContext } from '../context';
 import type { Queryable } from '../db/connect';
 import type { RateLimit } from '../ports';
-import { defineTopic, publish } from '../realtime/messageBus';
+import { defineTopic, publishMessage } from '../realtime/messageBus';
 import { createSignature, isValidSignature } from '../signing';
 import { sessions, users } from './tables';
 
@@ -84,7 +84,7 @@ export async function endSessions(db: Queryable, where: SQL): Promise<void> {
     .delete(sessions)
     .where(where)
     .returning({ userId: sessions.userId, sessionId: sessions.id });
-  for (const caller of callers) await publish(db, sessionEndedTopic, caller);
+  for (const caller of callers) await publishMessage(db, sessionEndedTopic, caller);
 }
 
 /**
@@ -140,7 +140,10 @@ async function verifyAccessToken(context: ServerContext, accessToken: string): P
 }
 
 /** Checks the token, that its session still exists, and the user's request rate. */
-export async function authenticate(context: ServerContext, accessToken: string): Promise<Caller> {
+export async function authenticateCaller(
+  context: ServerContext,
+  accessToken: string,
+): Promise<Caller> {
   const caller = await verifyAccessToken(context, accessToken);
   const [matchingSessions] = await Promise.all([
     getSessionQuery(context).execute({ sessionId: caller.sessionId }),

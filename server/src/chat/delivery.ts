@@ -9,7 +9,7 @@ import { sql } from 'drizzle-orm';
 import { memoizePerServer, type ServerContext } from '../context';
 import { isAnyOf } from '../db/columns';
 import type { Queryable } from '../db/connect';
-import { defineTopic, publish } from '../realtime/messageBus';
+import { defineTopic, publishMessage } from '../realtime/messageBus';
 import { selectReaders } from './synced';
 import { messages } from './tables';
 
@@ -37,7 +37,7 @@ export const getOrigin = memoizePerServer(() => ({ id: randomUUID() }));
 export async function publishSignal(db: Queryable, { userIds, frame }: SignalNotification) {
   for (let index = 0; index < userIds.length; index += MAX_IDS_PER_NOTIFICATION) {
     const chunk = userIds.slice(index, index + MAX_IDS_PER_NOTIFICATION);
-    await publish(db, signalTopic, { userIds: chunk, frame });
+    await publishMessage(db, signalTopic, { userIds: chunk, frame });
   }
 }
 

@@ -2,7 +2,7 @@ import { applyMessageEdit, decideSend, type Message, type MessageEdit } from '@d
 import { createNotFoundError, Refusal } from '@daycomb/core/errors';
 import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../db/connect';
-import { publish } from '../realtime/messageBus';
+import { publishMessage } from '../realtime/messageBus';
 import { includesUser } from '../sync/syncedTable';
 import type { UserWrite } from '../sync/write';
 import { messagesTopic } from './delivery';
@@ -38,5 +38,5 @@ export async function editMessage(write: UserWrite, id: string, edit: MessageEdi
   const message = { ...applyMessageEdit(lockedMessage, edit, userId, now), rev };
   await db.update(conversations).set({ rev }).where(eq(conversations.id, conversationId));
   await db.update(messages).set(message).where(eq(messages.id, id));
-  await publish(db, messagesTopic, { type: 'message.changed', messageIds: [id] });
+  await publishMessage(db, messagesTopic, { type: 'message.changed', messageIds: [id] });
 }

@@ -4,7 +4,7 @@ import cors from 'cors';
 import { sql } from 'drizzle-orm';
 import express, { Router, type Express } from 'express';
 import helmet from 'helmet';
-import { authenticate } from '../accounts/sessions';
+import { authenticateCaller } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import { createErrorHandler } from './errors';
 import { addPageAssetRoutes } from './pages';
@@ -43,7 +43,7 @@ function createAuthenticatedRouter(context: ServerContext): Router {
   const router = Router();
   router.use(async (request, response, next) => {
     const accessToken = request.get('Authorization')?.replace(/^Bearer /i, '') ?? '';
-    Object.assign(response.locals, await authenticate(context, accessToken));
+    Object.assign(response.locals, await authenticateCaller(context, accessToken));
     response.set('Cache-Control', 'no-store');
     next();
   });

@@ -1,6 +1,6 @@
 import type { Instant } from '@daycomb/core/time';
 import type { ServerContext } from '../context';
-import { defineTopic, publish } from '../realtime/messageBus';
+import { defineTopic, publishMessage } from '../realtime/messageBus';
 import type { Write } from '../sync/write';
 import { leasedJobs } from './tables';
 
@@ -29,7 +29,7 @@ export async function enqueueLeasedJob(
     .insert(leasedJobs)
     .values({ name, subjectId, dueAt: now })
     .onConflictDoUpdate({ target: [leasedJobs.name, leasedJobs.subjectId], set: { dueAt: now } });
-  await publish(db, jobDueTopic, name);
+  await publishMessage(db, jobDueTopic, name);
 }
 
 /** The time on the server's clock, plus `delayMs`. */

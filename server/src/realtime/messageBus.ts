@@ -29,7 +29,11 @@ export function publishExpression(topic: Topic<unknown>, payload: SQL): SQL {
 }
 
 /** Delivers `payload` to the subscribers in every server process, this one included. */
-export async function publish<Payload>(db: Queryable, topic: Topic<Payload>, payload: Payload) {
+export async function publishMessage<Payload>(
+  db: Queryable,
+  topic: Topic<Payload>,
+  payload: Payload,
+) {
   await db.execute(sql`select ${publishExpression(topic, sql`${JSON.stringify(payload)}::json`)}`);
 }
 

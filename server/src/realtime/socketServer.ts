@@ -1,7 +1,7 @@
 import type { Server } from 'node:http';
 import { createInputError, Refusal } from '@daycomb/core/errors';
 import { WebSocketServer, type RawData, type WebSocket } from 'ws';
-import { authenticate, sessionEndedTopic } from '../accounts/sessions';
+import { authenticateCaller, sessionEndedTopic } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import { toRefusal } from '../http/errors';
 import { consumeFrame } from './frameLimiter';
@@ -27,7 +27,8 @@ export type FrameHandler = (
 function parseFrame(data: RawData): IncomingFrame {
   try {
     const frame = JSON.parse(String(data));
-    return { ...frame, type: String(frame.type) };
+    frame.type = String(frame.type);
+    return frame;
   } catch {
     throw createInputError({ frame: 'A frame must be a JSON object with a type.' });
   }
@@ -43,7 +44,7 @@ async function openConnection(socket: WebSocket, frame: IncomingFrame, context: 
   if (frame.type !== 'auth' || typeof frame.token !== 'string') {
     throw new Refusal(401, 'signed_out', 'The first frame must be auth, with a token.');
   }
-  const connection = { ...(await authenticate(context, frame.token)), socket };
+  const connection = { ...(await authenticateCaller(context, frame.token)), socket };
   if (!context.bus.isConnected) throw new Refusal(503, 'unavailable', 'Try again shortly.');
   if (socket.readyState === socket.OPEN) context.sockets.add(connection);
   sendFrame(connection, { type: 'ready' });

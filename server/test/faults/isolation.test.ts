@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { messagesTopic } from '../../src/chat/delivery';
-import { defineTopic, publish } from '../../src/realtime/messageBus';
+import { defineTopic, publishMessage } from '../../src/realtime/messageBus';
 import { runUserWrite } from '../../src/sync/runWrite';
 import { createContactPair, expectFrames } from '../chat/support';
 import { createEventInput } from '../support/events';
@@ -51,7 +51,10 @@ test('a message relay whose query fails is retried', async () => {
   const { id } = await senderSocket.sendText(conversationId, 'Six');
   const select = vi.spyOn(server.context.db, 'select').mockImplementationOnce(failQuery);
 
-  await publish(server.context.db, messagesTopic, { type: 'message.changed', messageIds: [id] });
+  await publishMessage(server.context.db, messagesTopic, {
+    type: 'message.changed',
+    messageIds: [id],
+  });
 
   await expectFrames(recipientSocket, 'message.changed', [{ message: { id } }]);
   expect(select.mock.results[0].type).toBe('throw');
@@ -62,7 +65,7 @@ test('a relay that fails on every attempt closes the sockets, so that the apps c
   const topic = defineTopic('failing');
   server.context.bus.subscribe(topic, failQuery);
 
-  await publish(server.context.db, topic, null);
+  await publishMessage(server.context.db, topic, null);
 
   expect((await closed)[0]).toBe(1006);
 });

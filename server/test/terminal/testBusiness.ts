@@ -14,19 +14,19 @@ export async function createTestBusiness(server: ScratchServer, plan: Plan, curr
   const id = randomUUID();
   await owner.call('POST', '/businesses', { id, name: 'Ash Heating', currency, taxRatePct: 20 });
 
-  async function create(path: string, fields: object) {
+  async function postRecord(path: string, fields: object) {
     return (await owner.call('POST', path, { id: randomUUID(), ...fields })).id;
   }
 
   function createClient(name: string, fields = {}) {
-    return create('/clients', { businessId: id, name, ...fields });
+    return postRecord('/clients', { businessId: id, name, ...fields });
   }
 
   const clientId = await createClient('Harbour Bakery');
 
   function createDraft(fields = {}) {
     const defaults = { businessId: id, clientId, kind: 'invoice', lines: [DEFAULT_LINE] };
-    return create('/documents', { ...defaults, ...fields });
+    return postRecord('/documents', { ...defaults, ...fields });
   }
 
   return {
@@ -41,7 +41,7 @@ export async function createTestBusiness(server: ScratchServer, plan: Plan, curr
       return documentId;
     },
     recordPayment: (documentId: string, amount: number) =>
-      create('/payments', { documentId, amount, method: 'bank' }),
+      postRecord('/payments', { documentId, amount, method: 'bank' }),
     getDocument: (documentId: string) =>
       owner.call<BusinessDocument>('GET', `/documents/${documentId}`),
     changePlan: (newPlan: Plan) =>
