@@ -25,6 +25,10 @@ export async function listOtherAccountKeys(
   });
 }
 
+export function listOwnerIds(keys: string[]): string[] {
+  return [...new Set(keys.flatMap((key) => ACCOUNT_KEY_PATTERN.exec(key)?.[1] ?? []))];
+}
+
 /** One account's part of the device's storage. */
 export class AccountStorage {
   private readonly prefix: string;

@@ -1,6 +1,6 @@
 import type { SessionTokens, User } from '@daycomb/core/accounts';
 import { t } from 'i18next';
-import { listOtherAccountKeys, parseJson } from '@/services/accountStorage';
+import { listOtherAccountKeys, listOwnerIds, parseJson } from '@/services/accountStorage';
 import { combineUnsubscribes } from '@/services/emitter';
 import type { Unsubscribe } from '@/services/interfaces/device';
 import { createSession, type Session } from '@/services/session';
@@ -76,10 +76,11 @@ export async function restoreSession(): Promise<void> {
 
 /** An expired session keeps its cache and reminders until someone else signs in. */
 async function removeOtherAccounts(userId: string): Promise<void> {
-  const { storage, push } = getServices();
+  const { storage, push, openMediaStorage } = getServices();
   const keys = await listOtherAccountKeys(storage, userId);
   if (keys.length === 0) return;
   await push.clear();
+  for (const ownerId of listOwnerIds(keys)) await openMediaStorage(ownerId).clearCache();
   await storage.remove(keys);
 }
 
