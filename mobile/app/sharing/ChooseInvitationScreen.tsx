@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/icons/Icon';
-import { SearchListScreen } from '@/components/sharing/SearchListScreen';
+import { SearchListScreen } from '@/components/ui/SearchListScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { goBack, openScreen, type ScreenProps } from '@/stores/navigation';

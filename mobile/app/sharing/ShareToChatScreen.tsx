@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ConversationAvatar } from '@/components/chat/ConversationAvatar';
 import { Icon } from '@/components/icons/Icon';
-import { SearchListScreen } from '@/components/sharing/SearchListScreen';
+import { SearchListScreen } from '@/components/ui/SearchListScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
