@@ -1,4 +1,5 @@
-import { CameraPreview, requestCameraPermission } from '@/platform/media/CameraPreview';
+import { requestCameraPermission } from '@/platform/media/CameraPreview';
+import { BrowserCameraPreview } from './BrowserCameraPreview';
 import { images } from '@/platform/media/images';
 import type { MediaServices } from '@/services/interfaces/media';
 import { openBrowserMediaStorage } from './browserMediaStorage';
@@ -8,6 +9,6 @@ export const mediaServices: MediaServices = {
   images,
   openMediaStorage: openBrowserMediaStorage,
   requestCameraPermission,
-  CameraPreview,
+  CameraPreview: BrowserCameraPreview,
   WebPage: BrowserWebPage,
 };
