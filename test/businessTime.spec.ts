@@ -5,7 +5,7 @@ import { createJob, createTeam, setPlan, startTimer } from '../server/test/busin
 import { openJob } from './support/business';
 import { expect, test } from './support/fixtures';
 
-test('check 11: starting the timer on job B ends the entry on job A', async ({
+test('acceptance 11: starting the timer on job B ends the entry on job A', async ({
   stack,
   openPhone,
 }) => {
