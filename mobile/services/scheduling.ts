@@ -33,3 +33,17 @@ export function coalesceRuns(task: () => Promise<void>): () => Promise<void> {
     return latestRun;
   };
 }
+
+/** Runs `task` once `delayMs` have passed since the last call of `schedule`. */
+export function debounceTask(task: () => unknown, delayMs: number) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return {
+    schedule() {
+      clearTimeout(timer);
+      timer = setTimeout(task, delayMs);
+    },
+    cancel() {
+      clearTimeout(timer);
+    },
+  };
+}

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { combineUnsubscribes } from '@/services/emitter';
 import type { Unsubscribe } from '@/services/interfaces/device';
 import { reconcileReminders } from '@/services/reminders/reconcileReminders';
-import { coalesceRuns } from '@/services/scheduling';
+import { coalesceRuns, debounceTask } from '@/services/scheduling';
 import type { Session } from '@/services/session';
 import { subscribeToResume, useClock, useLocale } from './clock';
 import { reportError } from './feedback';
@@ -33,22 +33,17 @@ export const refreshReminders = coalesceRuns(async () => {
 });
 
 export function monitorReminders(session: Session): Unsubscribe {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  const refresh = debounceTask(() => refreshReminders().catch(reportError), REFRESH_DELAY_MS);
 
-  function scheduleRefresh() {
-    clearTimeout(timer);
-    timer = setTimeout(() => refreshReminders().catch(reportError), REFRESH_DELAY_MS);
-  }
-
-  scheduleRefresh();
+  refresh.schedule();
   return combineUnsubscribes([
-    session.sync.records.changed.subscribe(scheduleRefresh),
-    subscribeToResume(scheduleRefresh),
-    useLocale.subscribe(scheduleRefresh),
+    session.sync.records.changed.subscribe(refresh.schedule),
+    subscribeToResume(refresh.schedule),
+    useLocale.subscribe(refresh.schedule),
     useClock.subscribe(
-      (clock, previousClock) => clock.today !== previousClock.today && scheduleRefresh(),
+      (clock, previousClock) => clock.today !== previousClock.today && refresh.schedule(),
     ),
-    () => clearTimeout(timer),
+    refresh.cancel,
   ]);
 }
 

@@ -1,5 +1,6 @@
 import { combineUnsubscribes } from '@/services/emitter';
 import type { Unsubscribe } from '@/services/interfaces/device';
+import { debounceTask } from '@/services/scheduling';
 import type { Session } from '@/services/session';
 import { subscribeToResume, useClock } from '../clock';
 import { reportError } from '../feedback';
@@ -22,20 +23,15 @@ function handleAppOpened(): void {
 
 /** Keeps the travel estimates current while the app is open. */
 export function monitorTrips(session: Session): Unsubscribe {
-  let debounceTimer: ReturnType<typeof setTimeout> | undefined;
-
-  function scheduleRefresh() {
-    clearTimeout(debounceTimer);
-    debounceTimer = setTimeout(
-      () => refreshStaleEstimates().catch(reportError),
-      REFRESH_DEBOUNCE_MS,
-    );
-  }
+  const refresh = debounceTask(
+    () => refreshStaleEstimates().catch(reportError),
+    REFRESH_DEBOUNCE_MS,
+  );
 
   loadStoredEstimates(session).then(handleAppOpened, reportError);
   return combineUnsubscribes([
-    session.sync.records.changed.subscribe(scheduleRefresh),
-    useClock.subscribe(scheduleRefresh),
+    session.sync.records.changed.subscribe(refresh.schedule),
+    useClock.subscribe(refresh.schedule),
     subscribeToResume(handleAppOpened),
     useLocationPermission.subscribe((permission, previousPermission) => {
       if (permission.foreground && !previousPermission.foreground) startFullRefresh();
@@ -43,6 +39,6 @@ export function monitorTrips(session: Session): Unsubscribe {
     useSyncStatus.subscribe((status, previousStatus) => {
       if (status.isOnline && !previousStatus.isOnline) startFullRefresh();
     }),
-    () => clearTimeout(debounceTimer),
+    refresh.cancel,
   ]);
 }
