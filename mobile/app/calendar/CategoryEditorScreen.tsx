@@ -18,7 +18,7 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { TextRow } from '@/components/forms/TextRow';
 import { Hexagon } from '@/components/icons/Hexagon';
 import { useCategories } from '@/stores/calendar/categories';
-import { askConfirmation } from '@/stores/dialog';
+import { confirmDeletion } from '@/stores/dialog';
 import { goBack, type ScreenProps } from '@/stores/navigation';
 import { runCommand } from '@/stores/records';
 import { createId } from '@/stores/runtime';
@@ -50,15 +50,13 @@ export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {
     goBack();
   }
 
-  async function confirmDeletion({ id, name: categoryName }: Category) {
-    const isConfirmed = await askConfirmation({
-      title: t('calendar.event.deleteQuestion', { title: categoryName }),
-      message: t('calendar.categories.deleteMessage', {
+  async function confirmCategoryDeletion({ id, name: categoryName }: Category) {
+    const isConfirmed = await confirmDeletion(
+      t('calendar.event.deleteQuestion', { title: categoryName }),
+      t('calendar.categories.deleteMessage', {
         name: categories.find(({ isDefault }) => isDefault)?.name,
       }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
+    );
     if (!isConfirmed) return;
     runCommand(deleteCategory, { id });
     goBack();
@@ -70,7 +68,7 @@ export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {
           {
             label: t('calendar.categories.delete'),
             isDestructive: true,
-            onPress: () => confirmDeletion(category),
+            onPress: () => confirmCategoryDeletion(category),
           },
         ]
       : [];

@@ -22,7 +22,7 @@ import type { RecordReader } from '@daycomb/core/records';
 import { setPreference } from '@daycomb/core/sharing';
 import { t } from 'i18next';
 import { useClock } from '../clock';
-import { askChoice, askConfirmation } from '../dialog';
+import { askChoice, confirmDeletion } from '../dialog';
 import { getRecords, getUser, runCommand } from '../records';
 import { createId } from '../runtime';
 import type { EventTarget } from './navigation';
@@ -123,11 +123,7 @@ export async function confirmEventDeletion({ event, occurrence }: SelectedEvent)
       runCommand(deleteOccurrence, { id: event.id, occurrence: occurrence.originalStart, scope });
     return scope !== undefined;
   }
-  const isConfirmed = await askConfirmation({
-    title,
-    confirmLabel: t('common.delete'),
-    isDestructive: true,
-  });
+  const isConfirmed = await confirmDeletion(title);
   if (isConfirmed) runCommand(deleteEvent, { id: event.id });
   return isConfirmed;
 }

@@ -15,7 +15,7 @@ import {
 import { addDays, type LocalDate } from '@daycomb/core/time';
 import { t } from 'i18next';
 import { useClock } from '../clock';
-import { askChoice, askConfirmation, showMenu } from '../dialog';
+import { askChoice, confirmDeletion, showMenu } from '../dialog';
 import { playConfirmHaptic, showNotice, showUndoNotice } from '../feedback';
 import { formatRelativeDate } from '../lists/format';
 import { openLink } from '../navigation';
@@ -74,11 +74,9 @@ export function deleteTodoWithUndo({ id, done: _done, ...fields }: Todo): void {
 export async function confirmClearDone(listId: string, doneTodos: readonly Todo[]): Promise<void> {
   const doneTimes = doneTodos.flatMap(({ doneAt }) => doneAt ?? []);
   const doneUntil = doneTimes.sort().at(-1);
-  const isConfirmed = await askConfirmation({
-    title: t('lists.todos.clearDoneQuestion', { count: doneTodos.length }),
-    confirmLabel: t('common.delete'),
-    isDestructive: true,
-  });
+  const isConfirmed = await confirmDeletion(
+    t('lists.todos.clearDoneQuestion', { count: doneTodos.length }),
+  );
   if (isConfirmed && doneUntil) runCommand(clearDoneTodos, { listId, doneUntil });
 }
 
