@@ -4,13 +4,13 @@ import { enableScreens } from 'react-native-screens';
 import { startApp } from '@/app/startApp';
 import { browserServices } from './app/browserServices';
 import { DevApp } from './app/DevApp';
-import { keepHiddenScreenLayout } from './app/hiddenScreens';
+import { applyPhoneLayoutRules } from './app/phoneLayout';
 
 // The sign-in page redirects its pop-up here, which only has to hand the code to its opener.
 if (maybeCompleteAuthSession().type !== 'success') {
   // Off by default in a browser, where inactive tabs would then stay visible.
   enableScreens();
-  keepHiddenScreenLayout();
+  applyPhoneLayoutRules();
   startApp(browserServices);
   registerRootComponent(DevApp);
 }

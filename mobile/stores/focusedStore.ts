@@ -1,21 +1,32 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useSyncExternalStore } from 'react';
-import { combineUnsubscribes, type Emitter } from '@/services/emitter';
+import type { Emitter } from '@/services/emitter';
+import { UpdateGateContext } from './updateGate';
 
-/** `useSyncExternalStore`, except that a hidden screen ignores changes until it is focused again. */
+/**
+ * `useSyncExternalStore`, except that a hidden screen ignores changes until it is focused again,
+ * and the offscreen parts of a focused screen take them in idle time.
+ */
 export function useFocusedStore<Value>(changed: Emitter, getValue: () => Value): Value {
   const navigation = use(NavigationContext);
+  const gate = use(UpdateGateContext);
   const subscribe = useCallback(
     (checkValue: () => void) => {
-      // A hidden `Activity` was unsubscribed, and may have missed a change.
-      checkValue();
-      if (!navigation) return changed.subscribe(checkValue);
-      return combineUnsubscribes([
-        changed.subscribe(() => navigation.isFocused() && checkValue()),
-        navigation.addListener('focus', checkValue),
-      ]);
+      function checkValueIfFocused() {
+        if (!navigation || navigation.isFocused()) gate.runUpdate(checkValue);
+      }
+
+      const unsubscribeFromStore = changed.subscribe(checkValueIfFocused);
+      const unsubscribeFromFocus = navigation?.addListener('focus', () =>
+        gate.runUpdate(checkValue),
+      );
+      return () => {
+        unsubscribeFromStore();
+        unsubscribeFromFocus?.();
+        gate.cancelUpdate(checkValue);
+      };
     },
-    [changed, navigation],
+    [changed, navigation, gate],
   );
   return useSyncExternalStore(subscribe, getValue);
 }

@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { basename } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { ADJACENT_PAGE_SELECTOR } from '../support/phone';
 
 const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR = ['button', 'tab', 'switch', 'checkbox', 'radio']
@@ -19,7 +20,8 @@ const RAW_TEXT_PATTERN = new RegExp(
 async function listAxeViolations(page: Page) {
   // Frames hold other sites' pages.
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ iframes: false });
-  const { violations } = await axe.analyze();
+  // A phone gives no focus to an `aria-hidden` page, though a browser does.
+  const { violations } = await axe.exclude(ADJACENT_PAGE_SELECTOR).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
@@ -36,7 +38,9 @@ async function listRawTexts(page: Page) {
 
 /** Text and controls that cross a side of the viewport, outside a horizontal scroll view. */
 function listOverflows(page: Page) {
-  const candidates = page.locator(`${CONTROL_SELECTOR}, :text-matches(".")`);
+  const candidates = page
+    .locator(`${CONTROL_SELECTOR}, :text-matches(".")`)
+    .and(page.locator(`:not(${ADJACENT_PAGE_SELECTOR} *)`));
   return candidates.filter({ visible: true }).evaluateAll((elements) => {
     function isInHorizontalScrollView(element) {
       if (!element) return false;

@@ -4,6 +4,9 @@ import type { Stack } from '../../dev/web/stack';
 
 type Name = string | RegExp;
 
+/** The content of the calendar's offscreen pages. */
+export const ADJACENT_PAGE_SELECTOR = '[data-testid=pager] > * > [aria-hidden=true]';
+
 /** One device. Its methods do only what a person could do. */
 export class Phone {
   constructor(
@@ -20,9 +23,13 @@ export class Phone {
     return this.page.getByRole('log', { name: 'Notification' });
   }
 
-  /** Visible text: screens below the current one stay mounted. */
+  /** Visible text: screens below the current one and pages beside it stay mounted. */
   getText(text: Name) {
-    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+    const outsideAdjacentPages = this.page.locator(`:not(${ADJACENT_PAGE_SELECTOR} *)`);
+    return this.page
+      .getByText(text, { exact: true })
+      .and(outsideAdjacentPages)
+      .filter({ visible: true });
   }
 
   getButton(name: Name) {

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { MonthView } from '@/components/calendar/MonthView';
-import { SwipePager } from '@/components/calendar/SwipePager';
-import { TimelineView } from '@/components/calendar/TimelineView';
+import { CalendarPager } from '@/components/calendar/CalendarPager';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { Column, Row } from '@/components/common/Layout';
@@ -14,7 +12,6 @@ import {
   turnPage,
   useCalendarPage,
 } from '@/stores/calendar/page';
-import { useClock } from '@/stores/clock';
 import { openScreen } from '@/stores/navigation';
 
 function openNewEvent() {
@@ -66,23 +63,10 @@ function CalendarControls() {
   );
 }
 
-/** The only part of the screen that renders again when the page turns. */
-function CalendarPage() {
-  const { view, selectedDate } = useCalendarPage();
-  const date = useClock((clock) => selectedDate ?? clock.today);
-  return view === 'month' ? (
-    <MonthView date={date} />
-  ) : (
-    <TimelineView date={date} isWeek={view === 'week'} />
-  );
-}
-
 export function CalendarScreen() {
   return (
     <Screen scrolls={false} footer={<CalendarControls />}>
-      <SwipePager onTurnPage={turnPage}>
-        <CalendarPage />
-      </SwipePager>
+      <CalendarPager />
     </Screen>
   );
 }

@@ -1,11 +1,13 @@
 import { getMinuteOfDay, type CalendarEntry } from '@daycomb/core/calendar';
 import type { LocalDate } from '@daycomb/core/time';
-import { memo, useRef } from 'react';
+import { memo, use, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { INSET } from '@/constants/theme';
 import { formatHour } from '@/stores/calendar/format';
+import { useHourGridOffset } from '@/stores/calendar/page';
 import { useClock, useLocale } from '@/stores/clock';
 import { usePalette } from '@/stores/theme';
+import { UpdateGateContext } from '@/stores/updateGate';
 import { Row } from '../common/Layout';
 import { Text } from '../common/Text';
 import { DayColumn } from './DayColumn';
@@ -26,28 +28,50 @@ const HourLines = memo(function HourLines() {
   ));
 });
 
+/** The morning, or as near to it as keeps the current time in view. */
+function getInitialOffset(viewportHeight: number): number {
+  const nowY = convertMinutesToPoints(
+    getMinuteOfDay(useClock.getState().now, useLocale.getState().zone),
+  );
+  const morningY = Math.max(FIRST_VISIBLE_HOUR * HOUR_HEIGHT, nowY + HOUR_HEIGHT - viewportHeight);
+  return Math.min(morningY, nowY);
+}
+
 type Props = { dates: LocalDate[]; entries: CalendarEntry[] };
 
+/** The grid on screen publishes its scroll offset, and those of the adjacent pages follow it. */
 export function HourGrid({ dates, entries }: Props) {
   const scrollViewRef = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
+  const gate = use(UpdateGateContext);
 
-  /** Starts at the morning, or as near to it as keeps the current time in view. */
-  function scrollToInitialHour({ nativeEvent: { layout } }: LayoutChangeEvent) {
+  useEffect(
+    () =>
+      useHourGridOffset.subscribe(({ y }) => {
+        if (gate.isOffscreen && y !== null) scrollViewRef.current?.scrollTo({ y, animated: false });
+      }),
+    [gate],
+  );
+
+  function publishOffset(y: number) {
+    if (!gate.isOffscreen) useHourGridOffset.setState({ y });
+  }
+
+  function scrollToInitialOffset({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (hasScrolled.current || layout.height === 0) return;
     hasScrolled.current = true;
-    const nowY = convertMinutesToPoints(
-      getMinuteOfDay(useClock.getState().now, useLocale.getState().zone),
-    );
-    const y = Math.max(FIRST_VISIBLE_HOUR * HOUR_HEIGHT, nowY + HOUR_HEIGHT - layout.height);
-    scrollViewRef.current?.scrollTo({ y: Math.min(y, nowY), animated: false });
+    const y = useHourGridOffset.getState().y ?? getInitialOffset(layout.height);
+    scrollViewRef.current?.scrollTo({ y, animated: false });
+    publishOffset(y);
   }
 
   return (
     <ScrollView
       ref={scrollViewRef}
       tabIndex={0}
-      onLayout={scrollToInitialHour}
+      onLayout={scrollToInitialOffset}
+      onScroll={({ nativeEvent }) => publishOffset(nativeEvent.contentOffset.y)}
+      scrollEventThrottle={16}
       contentContainerStyle={styles.content}
     >
       <HourLines />

@@ -3,6 +3,10 @@ import 'react-native-gesture-handler/jestSetup';
 import '../plans/nativeModules';
 import '../travel/nativeModules';
 
+// React Native implements these natively.
+global.requestIdleCallback = (callback) => setTimeout(callback);
+global.cancelIdleCallback = (handle) => clearTimeout(handle);
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
