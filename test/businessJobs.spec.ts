@@ -213,3 +213,29 @@ test('jobs are filtered by status, and a search covers every status', async ({
   await phone.tapButton('Completed');
   await expect(jobRows).toHaveText([/Façade lights/]);
 });
+
+test('a job search follows a client that is renamed on another device', async ({
+  stack,
+  openPhone,
+}) => {
+  const { owner, client } = await createTeam(stack);
+  const phone = await openPhone(owner);
+  await phone.tapTab('Business');
+  await phone.fillField('Search', 'pizzeria');
+  await expect(phone.getButton(/Rewire kitchen/)).toBeHidden();
+
+  await owner.call('PATCH', `/clients/${client.id}`, { name: 'Pizzeria Zia' });
+  await expect(phone.getButton(/Rewire kitchen/)).toBeVisible();
+});
+
+test('a segment shows what changed while another was selected', async ({ stack, openPhone }) => {
+  const { owner, client } = await createTeam(stack);
+  const phone = await openPhone(owner);
+  await phone.tapTab('Business');
+  await phone.tapTab('Clients');
+  await owner.call('PATCH', `/clients/${client.id}`, { name: 'Pizzeria Zia' });
+  await expect(phone.getButton(/^Pizzeria Zia/)).toBeVisible();
+
+  await phone.tapTab('Jobs');
+  await expect(phone.getButton(/Rewire kitchen.*Pizzeria Zia/)).toBeVisible();
+});

@@ -193,3 +193,33 @@ test('a long list mounts no more rows while its tab is hidden', async () => {
   const mountedRows = phone.page.getByRole('checkbox', { name: 'Errand', includeHidden: true });
   expect(await mountedRows.count()).toBeLessThan(30);
 });
+
+async function scrollToTodo(title) {
+  await phone.page.mouse.move(195, 400);
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 2000);
+    await expect(getCheckbox(title)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}
+
+async function searchLongList() {
+  await createTodo('First errand', { dueDate: '2027-02-01' });
+  for (let index = 0; index < 110; index++) await createTodo('Errand', { dueDate: '2027-02-02' });
+  await createTodo('Last errand', { dueDate: '2027-02-03' });
+  await phone.tapTab('Lists');
+  await expect(phone.getText(/^112 /)).toBeVisible();
+  await phone.fillField('Add or search', 'err');
+}
+
+test('the last of many search results is reached by scrolling', async () => {
+  await searchLongList();
+  await scrollToTodo('Last errand');
+  await expect(getCheckbox('First errand')).not.toBeInViewport();
+});
+
+test('a changed search shows its first result', async () => {
+  await searchLongList();
+  await scrollToTodo('Last errand');
+  await phone.fillField('Add or search', 'errand');
+  await expect(getCheckbox('First errand')).toBeInViewport();
+});

@@ -12,6 +12,15 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
+/** Calls `runStep` in successive idle periods until it returns false. Returns a cancel function. */
+export function repeatWhileIdle(runStep: () => boolean): () => void {
+  function runAndReschedule() {
+    if (runStep()) handle = requestIdleCallback(runAndReschedule);
+  }
+  let handle = requestIdleCallback(runAndReschedule);
+  return () => cancelIdleCallback(handle);
+}
+
 /**
  * Wraps `task` so that runs never overlap. Calls made during a run share one further run, so each
  * returned promise settles only after a run that started later than its call.

@@ -1,3 +1,3 @@
 export * from './parseSchedule';
-export * from './searchIndex';
+export * from './searchGroups';
 export * from './scheduleFields';

@@ -28,7 +28,7 @@ type SearchRow = { key: string } & (
 
 function listGroupRows(
   name: SearchGroupName,
-  results: SearchResult[],
+  results: readonly SearchResult[],
   isExpanded: boolean,
 ): SearchRow[] {
   const shownResults = isExpanded ? results : results.slice(0, COLLAPSED_RESULT_COUNT);
@@ -104,6 +104,7 @@ export function SearchScreen() {
           groups?.flatMap(({ name, items }) => listGroupRows(name, items, name === expandedName)) ??
           []
         }
+        query={query}
         getKey={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={renderRow}

@@ -72,6 +72,7 @@ export function ChatsScreen() {
       />
       <List
         items={searchItems(lists[section], query, ({ title }) => title)}
+        query={query}
         getKey={({ conversation }) => conversation.id}
         renderItem={(chat) => <ChatRow {...chat} summary={summaries.get(chat.conversation.id)} />}
         empty={lists[section].length > 0 ? <NoMatches /> : emptyState}

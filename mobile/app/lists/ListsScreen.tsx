@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ListsBar } from '@/components/lists/ListsBar';
 import { Screen } from '@/components/ui/Screen';
-import { SegmentContent } from '@/components/ui/SegmentContent';
+import { SegmentPages } from '@/components/ui/SegmentPages';
 import { openNewCountdown } from '@/stores/countdowns/countdowns';
 import { openNewHabit } from '@/stores/habits/actions';
-import { LISTS_SEGMENTS, useListsSegment, type ListsSegment } from '@/stores/lists/segment';
+import { useListsSegment, type ListsSegment } from '@/stores/lists/segment';
 import { openScreen } from '@/stores/navigation';
 import { useTodoDraft } from '@/stores/todos/draft';
 import { useSelectedTodoList } from '@/stores/todos/selectedList';
@@ -28,11 +28,7 @@ export function ListsScreen() {
   const { onAdd } = SEGMENTS[segment];
   return (
     <Screen scrolls={false} footer={<ListsBar segment={segment} onAdd={onAdd} />}>
-      {LISTS_SEGMENTS.map((name) => (
-        <SegmentContent key={name} isSelected={name === segment}>
-          {SEGMENTS[name].content}
-        </SegmentContent>
-      ))}
+      <SegmentPages selectedName={segment} renderPage={(name) => SEGMENTS[name].content} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
@@ -33,7 +34,7 @@ function useStatusContent() {
 }
 
 /** Says in words when the device and the server are not in step, and is absent otherwise. */
-export function StatusPill() {
+export const StatusPill = memo(function StatusPill() {
   const content = useStatusContent();
   return (
     content && (
@@ -42,6 +43,6 @@ export function StatusPill() {
       </View>
     )
   );
-}
+});
 
 const styles = StyleSheet.create({ pill: { alignItems: 'center', marginBottom: GAP } });

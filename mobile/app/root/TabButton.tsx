@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/common/Badge';
@@ -8,12 +9,12 @@ import { RADIUS, ROW_HEIGHT } from '@/constants/theme';
 import type { Tab } from '@/stores/feature';
 import { usePalette } from '@/stores/theme';
 
-type Props = { tab: Tab; isSelected: boolean; onPress(): void };
+type Props = { tab: Tab; isSelected: boolean; onSelect(name: Tab['name']): void };
 
-export function TabButton({
+export const TabButton = memo(function TabButton({
   tab: { name, icon, useBadgeCount = () => 0 },
   isSelected,
-  onPress,
+  onSelect,
 }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -28,7 +29,7 @@ export function TabButton({
       aria-label={
         badgeCount > 0 ? t('common.tabWithBadge', { tab: label, count: badgeCount }) : label
       }
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={styles.tab}
     >
       <Icon name={icon} size={22} tone={tone} />
@@ -43,7 +44,7 @@ export function TabButton({
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', gap: 3, minHeight: ROW_HEIGHT },

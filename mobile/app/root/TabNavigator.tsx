@@ -23,7 +23,7 @@ function renderTabBar({ state, navigation }: BottomTabBarProps) {
           key={tab.name}
           tab={tab}
           isSelected={index === state.index}
-          onPress={() => navigation.navigate(tab.name)}
+          onSelect={navigation.navigate}
         />
       ))}
     </Card>

@@ -2,6 +2,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { GAP, INSET, RADIUS, type Fill } from '@/constants/theme';
 import { usePalette } from '@/stores/theme';
 import { Row } from './Layout';
+import { getFillStyle } from './memoizeStyle';
 import { Text } from './Text';
 
 type Props = ViewProps & {
@@ -15,9 +16,9 @@ type Props = ViewProps & {
 
 /** A tinted area for what is only read. */
 export function Card({ title, summary, fill = 'card', grows, style, children, ...props }: Props) {
-  const backgroundColor = usePalette()[fill];
+  const fillStyle = getFillStyle(usePalette()[fill]);
   return (
-    <View style={[styles.card, { backgroundColor }, grows && styles.grows, style]} {...props}>
+    <View style={[styles.card, fillStyle, grows && styles.grows, style]} {...props}>
       {title !== undefined && (
         <Row>
           <Text role="heading" size="caption" tone="secondary" fills>

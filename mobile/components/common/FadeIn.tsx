@@ -1,10 +1,14 @@
 import type { ViewProps } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated, {
+  css,
+  useReducedMotion,
+  type CSSAnimationProperties,
+} from 'react-native-reanimated';
 import { FADE_DURATION_MS, INSET } from '@/constants/theme';
 
 function createFade(translateY: number): CSSAnimationProperties {
   return {
-    animationName: { from: { opacity: 0, transform: [{ translateY }] } },
+    animationName: css.keyframes({ from: { opacity: 0, transform: [{ translateY }] } }),
     animationDuration: FADE_DURATION_MS,
   };
 }

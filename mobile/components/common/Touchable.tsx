@@ -9,7 +9,7 @@ import {
 import { MIN_TARGET_SIZE, RADIUS, type Fill } from '@/constants/theme';
 import { runAction } from '@/stores/feedback';
 import { usePalette } from '@/stores/theme';
-import { memoizeStyle } from './memoizeStyle';
+import { getFillStyle, getOutlineStyle } from './memoizeStyle';
 
 export type TouchableProps = Omit<
   PressableProps,
@@ -53,7 +53,7 @@ export function Touchable({
       style={({ pressed }) => [
         styles.touchable,
         isOutlined && getOutlineStyle(palette.outline),
-        fill && { backgroundColor: palette[fill] },
+        fill && getFillStyle(palette[fill]),
         style,
         (pressed || isBusy || props.disabled) && styles.dimmed,
       ]}
@@ -61,8 +61,6 @@ export function Touchable({
     />
   );
 }
-
-const getOutlineStyle = memoizeStyle((borderColor: string) => ({ borderWidth: 1, borderColor }));
 
 const styles = StyleSheet.create({
   touchable: {

@@ -13,3 +13,9 @@ export function memoizeStyle<Tokens extends (string | number | undefined)[]>(
       () => StyleSheet.create({ variant: createStyle(...tokens) }).variant,
     );
 }
+
+export const getFillStyle = memoizeStyle((backgroundColor: string) => ({ backgroundColor }));
+export const getOutlineStyle = memoizeStyle((borderColor: string) => ({
+  borderWidth: 1,
+  borderColor,
+}));

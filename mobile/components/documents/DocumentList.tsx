@@ -5,34 +5,44 @@ import {
   type DocumentKind,
 } from '@daycomb/core/documents';
 import type { RecordReader } from '@daycomb/core/records';
-import { createSearch } from '@daycomb/core/text';
-import { useCallback, type ReactNode } from 'react';
+import type { LocalDate } from '@daycomb/core/time';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DocumentFilter } from '@/stores/documents/filters';
 import { getClientName, sortNewestFirst, useBusinessToday } from '@/stores/documents/selectors';
+import { useListSearch } from '@/stores/listSearch';
 import { useRecords } from '@/stores/records';
 import { EmptyState } from '../ui/EmptyState';
 import { List } from '../ui/List';
 import { NoMatches } from '../ui/NoMatches';
 import { DocumentRow } from './DocumentRow';
-import { OwedCard } from './OwedCard';
 
 type Props = {
   businessId: string;
   kind: DocumentKind;
   query: string;
   filter: DocumentFilter;
+  /** Replaces `filter` during a search. */
+  searchFilter: DocumentFilter;
   /** Scrolls with the rows. */
   header?: ReactNode;
 };
 
-function getSearchText(records: RecordReader, document: BusinessDocument): string {
+function getSearchText(document: BusinessDocument, records: RecordReader): string {
   const descriptions = document.lines.map(({ description }) => description);
   return [document.number, getClientName(records, document), ...descriptions].join(' ');
 }
 
+function filterDocuments(documents: BusinessDocument[], filter: DocumentFilter, today: LocalDate) {
+  return documents.filter((document) => filter === 'all' || matchesStatus(document, filter, today));
+}
+
+function renderDocument(document: BusinessDocument) {
+  return <DocumentRow document={document} />;
+}
+
 /** A business's quotes or invoices, newest first. */
-export function DocumentList({ businessId, kind, query, filter, header }: Props) {
+export function DocumentList({ businessId, kind, query, filter, searchFilter, header }: Props) {
   const { t } = useTranslation();
   const today = useBusinessToday(businessId);
   const documents = useRecords(
@@ -46,30 +56,23 @@ export function DocumentList({ businessId, kind, query, filter, header }: Props)
       [businessId, kind],
     ),
   );
-  const search = useRecords(
-    useCallback(
-      (records) =>
-        createSearch(
-          documents.filter(
-            (document) => filter === 'all' || matchesStatus(document, filter, today),
-          ),
-          (document) => getSearchText(records, document),
-        ),
-      [documents, filter, today],
-    ),
+  const filteredDocuments = useMemo(
+    () => filterDocuments(documents, filter, today),
+    [documents, filter, today],
   );
+  const listSearchedDocuments = useCallback(
+    () => filterDocuments(documents, searchFilter, today),
+    [documents, searchFilter, today],
+  );
+  const matches = useListSearch(listSearchedDocuments, getSearchText, query);
 
   return (
     <List
-      items={search(query)}
+      items={matches ?? filteredDocuments}
+      query={query}
       getKey={({ id }) => id}
-      renderItem={(document) => <DocumentRow document={document} />}
-      header={
-        <>
-          {header}
-          {kind === 'invoice' && !query && <OwedCard businessId={businessId} />}
-        </>
-      }
+      renderItem={renderDocument}
+      header={header}
       empty={
         documents.length > 0 ? (
           <NoMatches />

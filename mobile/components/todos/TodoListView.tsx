@@ -1,28 +1,20 @@
 import { sortBy } from '@daycomb/core/collections';
 import type { RecordReader } from '@daycomb/core/records';
-import { createSearch } from '@daycomb/core/text';
-import {
-  isTodoOverdue,
-  sortTodos,
-  todoKind,
-  updateTodoList,
-  type Todo,
-  type TodoList,
-} from '@daycomb/core/todos';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { sortTodos, todoKind, type Todo, type TodoList } from '@daycomb/core/todos';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClock } from '@/stores/clock';
 import { runAction } from '@/stores/feedback';
-import { joinDetails } from '@/stores/format';
-import { runCommand, useRecords } from '@/stores/records';
+import { useListSearch } from '@/stores/listSearch';
+import { useRecords } from '@/stores/records';
 import { addTodo, confirmClearDone } from '@/stores/todos/actions';
 import { setTodoDraft, useTodoDraft } from '@/stores/todos/draft';
 import { Button } from '../common/Button';
 import { Input } from '../common/Input';
 import { Row } from '../common/Layout';
 import { EmptyState } from '../ui/EmptyState';
-import { HeaderCard } from '../ui/HeaderCard';
 import { List } from '../ui/List';
+import { TodoListHeader } from './TodoListHeader';
 import { TodoRow } from './TodoRow';
 
 /** The row between the open and the finished to-dos. */
@@ -35,37 +27,32 @@ function partitionTodos(records: RecordReader, list: TodoList) {
   return { open: sortTodos(openTodos, list.sortBy), done: todos.filter(({ done }) => done) };
 }
 
+function getSearchText({ title }: Todo): string {
+  return title;
+}
+
 type Props = { list: TodoList };
 
 export function TodoListView({ list }: Props) {
   const { t } = useTranslation();
   const today = useClock((clock) => clock.today);
   const { text } = useTodoDraft();
-  const query = useDeferredValue(text.trim());
+  const query = text.trim();
   const [isDoneShown, setIsDoneShown] = useState(false);
   const { open, done } = useRecords(
     useCallback((records) => partitionTodos(records, list), [list]),
   );
-  const overdueCount = open.filter((todo) => isTodoOverdue(todo, today)).length;
 
-  const searchTodos = useMemo(
-    () => createSearch([...open, ...done], ({ title }) => title),
-    [open, done],
-  );
+  const listTodos = useCallback(() => [...open, ...done], [open, done]);
+  const matches = useListSearch(listTodos, getSearchText, query);
   const items = useMemo((): readonly ListItem[] => {
-    if (query) return searchTodos(query);
     if (done.length === 0) return open;
     const shownDone = isDoneShown ? sortBy(done, ({ doneAt }) => doneAt ?? '').reverse() : [];
     return [...open, DONE_TOGGLE, ...shownDone];
-  }, [open, done, query, searchTodos, isDoneShown]);
+  }, [open, done, isDoneShown]);
 
   function addTypedTodo() {
     if (text.trim() !== '') addTodo({ title: text, listId: list.id });
-  }
-
-  function toggleSort() {
-    const nextSort = list.sortBy === 'dueDate' ? 'priority' : 'dueDate';
-    runCommand(updateTodoList, { id: list.id, sortBy: nextSort });
   }
 
   function renderItem(item: ListItem) {
@@ -92,21 +79,12 @@ export function TodoListView({ list }: Props) {
     );
   }
 
-  const summary = joinDetails(
-    t('lists.todos.openCount', { count: open.length }),
-    overdueCount > 0 && t('lists.todos.overdueCount', { count: overdueCount }),
-  );
-  const sortLabel = t(`lists.todos.sortBy.${list.sortBy}`);
   return (
     <>
-      <HeaderCard
-        isPinned
-        title={list.name}
-        subtitle={summary}
-        accessory={<Button isCompact icon="sort" label={sortLabel} onPress={toggleSort} />}
-      />
+      <TodoListHeader list={list} openTodos={open} />
       <List
-        items={items}
+        items={matches ?? items}
+        query={query}
         getKey={(item) => (item === DONE_TOGGLE ? item : item.id)}
         getItemType={(item) => (item === DONE_TOGGLE ? item : 'todo')}
         renderItem={renderItem}

@@ -11,6 +11,7 @@ import { usePalette } from '@/stores/theme';
 import { showTodoMenu } from '@/stores/todos/actions';
 import { Chip } from '../common/Chip';
 import { Column, Row } from '../common/Layout';
+import { getOutlineStyle } from '../common/memoizeStyle';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { Icon } from '../icons/Icon';
@@ -46,7 +47,7 @@ export const TodoRow = memo(function TodoRow({ todo, today, isOnToday }: Props) 
     <Row
       gap={0}
       align="stretch"
-      style={isOnToday ? styles.onToday : [styles.outlined, { borderColor: outline }]}
+      style={isOnToday ? styles.onToday : [styles.outlined, getOutlineStyle(outline)]}
     >
       <TodoCheckbox todo={todo} />
       <Touchable
@@ -80,7 +81,7 @@ export const TodoRow = memo(function TodoRow({ todo, today, isOnToday }: Props) 
 });
 
 const styles = StyleSheet.create({
-  outlined: { minHeight: ROW_HEIGHT, borderWidth: 1, borderRadius: RADIUS },
+  outlined: { minHeight: ROW_HEIGHT, borderRadius: RADIUS },
   onToday: { marginHorizontal: -INSET },
   content: {
     flex: 1,

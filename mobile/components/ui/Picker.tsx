@@ -79,6 +79,7 @@ function PickerContent<Value>(props: Props<Value>) {
             query,
             ({ label, description = '' }) => `${label} ${description}`,
           )}
+          query={query}
           getKey={({ value }) => String(value)}
           renderItem={renderOption}
           empty={<NoMatches />}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Input, type InputProps } from '../common/Input';
 
-/** The search box of a bottom bar. Filter with `searchItems` from core. */
+/** The search box of a bottom bar. */
 export function SearchInput({ label, ...props }: Partial<InputProps>) {
   const { t } = useTranslation();
   const searchLabel = label ?? t('common.search');

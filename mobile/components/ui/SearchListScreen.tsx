@@ -1,4 +1,4 @@
-import { createSearch } from '@daycomb/core/text';
+import { SearchIndex } from '@daycomb/core/text';
 import { useMemo, useState, type ComponentProps } from 'react';
 import { BottomBar } from './BottomBar';
 import { HeaderCard } from './HeaderCard';
@@ -15,8 +15,12 @@ export function SearchListScreen<Item extends { title: string; keywords?: string
 ) {
   const { title, hint, items, empty, ...listProps } = props;
   const [query, setQuery] = useState('');
-  const findMatches = useMemo(
-    () => createSearch(items, (item) => `${item.title} ${item.keywords ?? ''}`),
+  const index = useMemo(
+    () =>
+      new SearchIndex(
+        () => items,
+        (item) => `${item.title} ${item.keywords ?? ''}`,
+      ),
     [items],
   );
   const footer = (
@@ -29,7 +33,8 @@ export function SearchListScreen<Item extends { title: string; keywords?: string
       <List
         {...listProps}
         header={<HeaderCard title={title} subtitle={hint} />}
-        items={findMatches(query)}
+        items={index.findMatches(query)}
+        query={query}
         empty={items.length > 0 ? <NoMatches /> : empty}
       />
     </Screen>

@@ -1,6 +1,6 @@
 import { searchGroups, type MatchGroup, type SearchGroup } from '@daycomb/core/capture';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { coalesceRuns } from '@/services/scheduling';
 import { reportError } from '../feedback';
 import { getSession } from '../session';
@@ -12,7 +12,6 @@ export function useSearchResults(
   query: string,
 ): MatchGroup<SearchGroupName, SearchResult>[] | undefined {
   const [groups, setGroups] = useState<SearchGroup<SearchGroupName, SearchResult>[]>();
-  const deferredQuery = useDeferredValue(query);
 
   useFocusEffect(
     useCallback(() => {
@@ -26,5 +25,5 @@ export function useSearchResults(
     }, []),
   );
 
-  return useMemo(() => groups && searchGroups(groups, deferredQuery), [groups, deferredQuery]);
+  return useMemo(() => groups && searchGroups(groups, query), [groups, query]);
 }

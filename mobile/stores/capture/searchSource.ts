@@ -1,5 +1,4 @@
-import type { SearchGroup } from '@daycomb/core/capture';
-import { normalizeText } from '@daycomb/core/text';
+import { createSearchGroup, type SearchGroup } from '@daycomb/core/capture';
 import type capture from '@/locales/en/capture.json';
 import { yieldToEventLoop } from '@/services/scheduling';
 
@@ -11,6 +10,7 @@ type OptionalText = string | null | undefined | false;
 
 export interface SearchResult {
   id: string;
+  text: string;
   /** Called only for the rows on screen. */
   describe(): { title: string; details: OptionalText[]; link: string };
 }
@@ -29,15 +29,24 @@ export function defineSearchSource<Item extends { id: string }>(
   { listItems, getTexts, getRank, describe }: SearchSource<Item>,
 ): () => Promise<SearchGroup<SearchGroupName, SearchResult>> {
   return async () => {
-    const candidates = [];
+    const results = [];
     for (const item of await listItems()) {
-      candidates.push({
-        item: { id: item.id, describe: () => describe(item) },
-        text: normalizeText(getTexts(item).filter(Boolean).join(' ')),
+      results.push({
+        id: item.id,
+        text: getTexts(item).filter(Boolean).join(' '),
         rank: getRank(item),
+        describe: () => describe(item),
       });
-      if (candidates.length % ITEMS_PER_BATCH === 0) await yieldToEventLoop();
+      if (results.length % ITEMS_PER_BATCH === 0) await yieldToEventLoop();
     }
-    return { name, candidates: candidates.sort((first, second) => first.rank - second.rank) };
+    results.sort((first, second) => first.rank - second.rank);
+
+    const group = createSearchGroup<SearchGroupName, SearchResult>(
+      name,
+      results,
+      ({ text }) => text,
+    );
+    while (group.exactIndex.indexNextBatch()) await yieldToEventLoop();
+    return group;
   };
 }

@@ -1,6 +1,5 @@
 import type { Client } from '@daycomb/core/business';
-import { createSearch } from '@daycomb/core/text';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/common/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { NoMatches } from '@/components/ui/NoMatches';
 import { useClients } from '@/stores/business/clients';
 import { joinDetails } from '@/stores/format';
+import { useListSearch } from '@/stores/listSearch';
 import { openScreen } from '@/stores/navigation';
 import type { SectionListProps } from '../home/section';
 
@@ -20,15 +20,20 @@ function getSearchText({ name, address, email, phone }: Client): string {
   return joinDetails(name, address, email, phone?.replace(/[^\d+]/g, ''));
 }
 
-export function ClientList({ membership: { business, isAdmin }, query, filter, header }: Props) {
+function filterClients(clients: Client[], filter: Props['filter']): Client[] {
+  return clients.filter(({ archived }) => filter === 'all' || archived === (filter === 'archived'));
+}
+
+export function ClientList({ membership, query, filter, searchFilter, header }: Props) {
   const { t } = useTranslation();
+  const { business, isAdmin } = membership;
   const allClients = useClients(business.id);
-  const searchClients = useMemo(() => {
-    const clients = allClients.filter(
-      ({ archived }) => filter === 'all' || archived === (filter === 'archived'),
-    );
-    return createSearch(clients, getSearchText);
-  }, [allClients, filter]);
+  const clients = useMemo(() => filterClients(allClients, filter), [allClients, filter]);
+  const listSearchedClients = useCallback(
+    () => filterClients(allClients, searchFilter),
+    [allClients, searchFilter],
+  );
+  const matches = useListSearch(listSearchedClients, getSearchText, query);
 
   function renderClient({ id, name, address, phone, email, archived }: Client) {
     return (
@@ -53,7 +58,8 @@ export function ClientList({ membership: { business, isAdmin }, query, filter, h
 
   return (
     <List
-      items={searchClients(query)}
+      items={matches ?? clients}
+      query={query}
       getKey={({ id }) => id}
       renderItem={renderClient}
       header={header}

@@ -1,6 +1,7 @@
 import { JOB_FILTERS, type JobFilter } from '@daycomb/core/business';
 import { t } from 'i18next';
 import { DocumentList } from '@/components/documents/DocumentList';
+import { OwedCard } from '@/components/documents/OwedCard';
 import { OwedRow } from '@/components/documents/OwedRow';
 import { openNewDocument } from '@/stores/documents/actions';
 import { DOCUMENT_FILTERS, formatDocumentFilter } from '@/stores/documents/filters';
@@ -19,6 +20,7 @@ function defineDocumentSection(kind: 'quote' | 'invoice'): Section {
   return defineSection({
     filters: DOCUMENT_FILTERS[kind],
     formatFilter: formatDocumentFilter,
+    renderSummary: ({ business }) => kind === 'invoice' && <OwedCard businessId={business.id} />,
     renderList: ({ membership, ...props }) => (
       <DocumentList businessId={membership.business.id} kind={kind} {...props} />
     ),
@@ -35,19 +37,8 @@ export const SECTIONS = {
   jobs: defineSection({
     filters: JOB_FILTERS,
     formatFilter: formatJobFilter,
-    renderList: ({ header, ...props }) => (
-      <JobList
-        {...props}
-        header={
-          <>
-            {header}
-            {props.membership.isAdmin && !props.query && (
-              <OwedRow businessId={props.membership.business.id} />
-            )}
-          </>
-        }
-      />
-    ),
+    renderSummary: ({ business, isAdmin }) => isAdmin && <OwedRow businessId={business.id} />,
+    renderList: (props) => <JobList {...props} />,
     openNewItem: (businessId) => openScreen('JobEditor', { businessId }),
   }),
   quote: defineDocumentSection('quote'),
@@ -70,4 +61,11 @@ export type SectionName = keyof typeof SECTIONS;
 
 export function listSectionNames(isAdmin: boolean): SectionName[] {
   return isAdmin ? ['jobs', 'quote', 'invoice', 'clients', 'team'] : ['jobs', 'clients', 'team'];
+}
+
+/** A search covers every status, unless the user has chosen one of the section's filters. */
+export function getSectionFilters(sectionName: SectionName, chosenFilter: string | undefined) {
+  const { filters } = SECTIONS[sectionName];
+  const filter = filters.find((value) => value === chosenFilter);
+  return { filter: filter ?? filters[0] ?? 'all', searchFilter: filter ?? 'all' };
 }

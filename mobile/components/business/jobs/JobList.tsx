@@ -8,7 +8,6 @@ import {
 } from '@daycomb/core/business';
 import { getDateRange } from '@daycomb/core/calendar';
 import type { RecordReader } from '@daycomb/core/records';
-import { createSearch } from '@daycomb/core/text';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -16,6 +15,7 @@ import { List } from '@/components/ui/List';
 import { NoMatches } from '@/components/ui/NoMatches';
 import { useClock, useLocale } from '@/stores/clock';
 import { joinDetails } from '@/stores/format';
+import { useListSearch } from '@/stores/listSearch';
 import { useRecords } from '@/stores/records';
 import type { SectionListProps } from '../home/section';
 import { SectionHeading } from '../SectionHeading';
@@ -31,48 +31,54 @@ function listGroupItems({ name, jobs }: JobGroup): readonly JobListItem[] {
   return name && jobs.length > 0 ? [name, ...jobs] : jobs;
 }
 
-function createJobSearch(records: RecordReader, groups: JobGroup[]) {
-  const clientNames = new Map(records.list(clientKind).map(({ id, name }) => [id, name]));
-  return createSearch(
-    groups.flatMap(({ jobs }) => jobs),
-    ({ title, address, clientId }) => joinDetails(title, clientNames.get(clientId), address),
-  );
+function GroupHeading({ name }: { name: JobGroupName }) {
+  const { t } = useTranslation();
+  return <SectionHeading title={t(`business.jobs.groups.${name}`)} />;
 }
 
-export function JobList({ membership, query, filter, header }: SectionListProps<JobFilter>) {
+function renderItem(item: JobListItem) {
+  return isGroupName(item) ? <GroupHeading name={item} /> : <JobRow job={item} />;
+}
+
+function getSearchText({ title, address, clientId }: Job, records: RecordReader): string {
+  return joinDetails(title, records.get(clientKind, clientId)?.name, address);
+}
+
+export function JobList({
+  membership,
+  query,
+  filter,
+  searchFilter,
+  header,
+}: SectionListProps<JobFilter>) {
   const { t } = useTranslation();
   const { business, isAdmin } = membership;
   const today = useClock((clock) => clock.today);
   const zone = useLocale((locale) => locale.zone);
-  const groups = useRecords(
+  const day = useMemo(() => getDateRange(today, today, zone), [today, zone]);
+  const items = useRecords(
     useCallback(
-      (records) => listJobGroups(records, business.id, filter, getDateRange(today, today, zone)),
-      [business.id, filter, today, zone],
+      (records) => listJobGroups(records, business.id, filter, day).flatMap(listGroupItems),
+      [business.id, filter, day],
     ),
   );
-  const searchJobs = useRecords(
-    useCallback((records) => createJobSearch(records, groups), [groups]),
+  const listSearchedJobs = useCallback(
+    (records: RecordReader) =>
+      listJobGroups(records, business.id, searchFilter, day).flatMap(({ jobs }) => jobs),
+    [business.id, searchFilter, day],
   );
-  const items = useMemo(
-    () => (query ? searchJobs(query) : groups.flatMap(listGroupItems)),
-    [groups, query, searchJobs],
-  );
+  const matches = useListSearch(listSearchedJobs, getSearchText, query);
 
   const emptyMessage = t(
     isAdmin ? 'business.jobs.emptyMessage' : 'business.jobs.emptyWorkerMessage',
   );
   return (
     <List<JobListItem>
-      items={items}
+      items={matches ?? items}
+      query={query}
       getKey={(item) => (isGroupName(item) ? item : item.id)}
       getItemType={(item) => typeof item}
-      renderItem={(item) =>
-        isGroupName(item) ? (
-          <SectionHeading title={t(`business.jobs.groups.${item}`)} />
-        ) : (
-          <JobRow job={item} />
-        )
-      }
+      renderItem={renderItem}
       header={header}
       empty={
         query ? (

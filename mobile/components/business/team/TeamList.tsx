@@ -15,14 +15,17 @@ export const TEAM_FILTERS = ['all', 'active', 'invited'] as const;
 
 type Props = SectionListProps<(typeof TEAM_FILTERS)[number]>;
 
-export function TeamList({ membership, query, filter, header }: Props) {
+export function TeamList({ membership, query, filter, searchFilter, header }: Props) {
   const { t } = useTranslation();
   const { business, isAdmin } = membership;
   const members = useRecords((records) => listTeamMembers(records, business.id));
   const plan = useClock(({ now }) => getActivePlan(business, now));
   const limit = PLAN_LIMITS[plan].teamMembers;
   const count = members.filter(({ role }) => role !== 'owner').length;
-  const filteredMembers = members.filter(({ status }) => filter === 'all' || status === filter);
+  const activeFilter = query ? searchFilter : filter;
+  const filteredMembers = members.filter(
+    ({ status }) => activeFilter === 'all' || status === activeFilter,
+  );
 
   return (
     <List
@@ -31,6 +34,7 @@ export function TeamList({ membership, query, filter, header }: Props) {
         query,
         ({ displayName, handle }) => `${displayName} @${handle}`,
       )}
+      query={query}
       getKey={({ id }) => id}
       renderItem={(member) => <TeamMemberRow member={member} membership={membership} />}
       header={

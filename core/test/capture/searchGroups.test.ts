@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { searchGroups } from '../../src/capture';
+import { createSearchGroup, searchGroups } from '../../src/capture';
 
 const GROUPS = [
-  { name: 'events', candidates: [{ item: 1, text: 'dentist' }] },
-  { name: 'clients', candidates: [{ item: 2, text: 'dean and trent' }] },
+  createSearchGroup('events', [1], () => 'Dentist'),
+  createSearchGroup('clients', [2], () => 'Dean and Trent'),
 ];
 
 test('an exact match in one group hides the fuzzy matches of the others', () => {
