@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
-const SLICE_DURATION_MS = 4;
+/** Another request waits for up to one slice at each of its database round trips. */
+const SLICE_DURATION_MS = 2;
 
 /** Calls `processItem` for each item, yielding to the event loop so that other requests proceed. */
 export async function processInSlices<Item>(

@@ -8,6 +8,7 @@ import { documentCommands } from './commands';
 import { markPassedDeadlinesTask } from './deadlines';
 import { mailDocumentTask } from './mail';
 import { paymentCommands } from './paymentCommands';
+import { preloadFonts } from './pdf/canvas';
 import { addReadRoutes } from './readRoutes';
 import { sendCommands } from './sendCommands';
 import { syncedDocuments, syncedPayments } from './synced';
@@ -31,5 +32,6 @@ export const documentsFeature: ServerFeature = {
   tasks: [mailDocumentTask, markPassedDeadlinesTask],
   addRoutes: addReadRoutes,
   addPublicRoutes: addClientPageRoutes,
+  onStart: preloadFonts,
   onChanges: numberNewDocuments,
 };

@@ -67,6 +67,14 @@ function parseEnglishDate(text: string, { now, zone }: ReadOptions): ParsedDate 
   return parsed && { ...parsed, isYearImplied };
 }
 
+/**
+ * Blocks for about 300 ms, which a first import would otherwise do. V8 compiles each of the
+ * parser's patterns at its second use, and again for text outside Latin-1.
+ */
+export function compileDateParser(): void {
+  for (const text of ['4 Jan at 9am', '4 Jan at 9am', '“4 Jan at 9am”']) dateParser.parse(text);
+}
+
 /** Undefined unless `text` has a number above 12 that can only be the day. */
 function detectMonthFirst(text: string): boolean | undefined {
   const [, first, separator, second] = YEAR_LAST_PATTERN.exec(text) ?? [];

@@ -8,7 +8,8 @@ import type { Component } from './components';
 import { createEventComponents } from './writeEvent';
 import { createZoneComponent } from './writeZone';
 
-const PAGE_SIZE = 1000;
+/** Parsing one page of rows blocks the event loop for a few milliseconds. */
+const PAGE_SIZE = 250;
 
 function listZones([, properties]: Component): string[] {
   return properties.flatMap(([, { tzid }]) => tzid ?? []);

@@ -7,18 +7,20 @@ import {
 import { createNotFoundError } from '@daycomb/core/errors';
 import { createRecord } from '@daycomb/core/records';
 import { eq } from 'drizzle-orm';
+import { processInSlices } from '../../slices';
 import type { UserWrite } from '../../sync/write';
 import { loadCategories } from '../commands';
 import { events } from '../tables';
 import { readCalendar } from './readCalendar';
 
 /** Serialising one batch blocks the event loop for a few milliseconds. */
-const INSERT_BATCH_SIZE = 500;
+const INSERT_BATCH_SIZE = 250;
 
 async function excludeKnownEvents({ db, userId }: UserWrite, candidates: CalendarEvent[]) {
-  const eventsByUid = new Map(candidates.map((event) => [event.uid, event]));
+  const eventsByUid = new Map<string, CalendarEvent>();
+  await processInSlices(candidates, (event) => eventsByUid.set(event.uid, event));
   const rows = await db.select({ uid: events.uid }).from(events).where(eq(events.ownerId, userId));
-  for (const { uid } of rows) eventsByUid.delete(uid);
+  await processInSlices(rows, ({ uid }) => eventsByUid.delete(uid));
   return [...eventsByUid.values()];
 }
 

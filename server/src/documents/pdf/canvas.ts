@@ -20,8 +20,6 @@ export const COLORS = {
 function readFont(weight: string): PDFKit.Mixins.PDFFontSource {
   const moduleName = `@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`;
   const font = parseFont(readFileSync(createRequire(import.meta.url).resolve(moduleName)));
-  // The first layout decodes the tables, so it runs at startup rather than during a request.
-  if ('layout' in font) font.layout('Invoice 1');
   // pdfkit accepts a fontkit font, but @types/pdfkit does not list it.
   return font as unknown as PDFKit.Mixins.PDFFontSource;
 }
@@ -107,4 +105,16 @@ export function fitsOnPage(pdf: Pdf, y: number, height: number): boolean {
 /** Returns `y` if `height` fits below it, and otherwise the top of a new page. */
 export function reserveHeight(pdf: Pdf, y: number, height: number): number {
   return fitsOnPage(pdf, y, height) ? y : pdf.addPage().y;
+}
+
+/** Decodes the fonts' tables and common glyphs, which would otherwise block during the first PDF. */
+export function preloadFonts(): void {
+  const printableAscii = String.fromCharCode(
+    ...Array.from({ length: 95 }, (_, index) => 32 + index),
+  );
+  const pdf = createPdf('A4', {});
+  const box = { x: MARGIN, y: MARGIN, width: getContentWidth(pdf) };
+  drawText(pdf, printableAscii, 'body', box);
+  drawText(pdf, printableAscii, 'strong', box);
+  pdf.end();
 }

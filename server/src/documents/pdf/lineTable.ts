@@ -52,9 +52,9 @@ export async function drawLineTable(pdf: Pdf, view: DocumentView, top: number): 
   };
   let y = drawRow(pdf, headings, top, 'label', COLORS.ink);
   for (const line of view.lines) {
+    await yieldToEventLoop();
     const height = measureText(pdf, line.description, 'body', getDescriptionWidth(pdf));
     if (!fitsOnPage(pdf, y, height + CELL_PADDING)) {
-      await yieldToEventLoop();
       y = drawRow(pdf, headings, pdf.addPage().y, 'label', COLORS.ink);
     }
     y = drawRow(pdf, line, y, 'body');

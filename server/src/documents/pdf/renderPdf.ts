@@ -1,4 +1,5 @@
 import { buffer as readBuffer } from 'node:stream/consumers';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { sumBy } from '@daycomb/core/collections';
 import sharp from 'sharp';
 import type { ServerContext } from '../../context';
@@ -104,9 +105,13 @@ export async function renderPdf(
     Creator: 'Daycomb',
   });
 
-  const tableBottom = await drawLineTable(pdf, view, drawHeader(pdf, view, logo));
+  // Each part yields to the event loop: an account export draws PDFs one after another.
+  const headerBottom = drawHeader(pdf, view, logo);
+  await yieldToEventLoop();
+  const tableBottom = await drawLineTable(pdf, view, headerBottom);
   drawSections(pdf, view, drawTotals(pdf, view, tableBottom));
   drawFooters(pdf, view);
+  await yieldToEventLoop();
   pdf.end();
   const content = await readBuffer(pdf);
   return { filename: `${view.number}.pdf`, content, contentType: 'application/pdf' };
