@@ -18,6 +18,10 @@ import { prepareMessageInserter, type MessageInserter } from './insertMessages';
 import { storeMessage } from './postMessage';
 
 const MAX_CACHED_MEMBER_COUNT = 100_000;
+/** With one, PostgreSQL idles while its result is read and the next batch is serialised. */
+const MAX_RUNNING_BATCH_COUNT = 2;
+/** Up to this many conversations share one batch, because a statement has a fixed cost. */
+const BATCH_SPLIT_THRESHOLD = 16;
 
 interface Send {
   input: NewMessage;
@@ -58,13 +62,15 @@ function canBatch(facts: VersionedFacts, sends: Send[]): boolean {
  */
 export class SendQueue {
   private readonly waitingSends = new Map<string, Send[]>();
+  /** A conversation is in one batch or transaction at a time, which keeps its sends in order. */
   private readonly busyConversationIds = new Set<string>();
   private readonly factsCache = new LRUCache<string, VersionedFacts>({
     maxSize: MAX_CACHED_MEMBER_COUNT,
     sizeCalculation: ({ members }) => members.length + 1,
   });
   private readonly insertMessages: MessageInserter;
-  private isBatchRunning = false;
+  private isBatchScheduled = false;
+  private runningBatchCount = 0;
 
   constructor(private readonly context: ServerContext) {
     this.insertMessages = prepareMessageInserter(context.db);
@@ -80,32 +86,43 @@ export class SendQueue {
   }
 
   private scheduleBatch(): void {
-    if (this.isBatchRunning) return;
-    this.isBatchRunning = true;
+    if (this.isBatchScheduled || this.runningBatchCount === MAX_RUNNING_BATCH_COUNT) return;
+    this.isBatchScheduled = true;
     // The delay lets every frame of this event loop iteration join the batch.
-    setImmediate(async () => {
+    setImmediate(() => {
+      this.isBatchScheduled = false;
       const groups = this.takeGroups();
-      const deliveries = groups.length > 0 ? await this.commitBatch(groups) : [];
-      this.isBatchRunning = false;
-      if (groups.length === 0) return;
-      // The next batch is sent first, so that PostgreSQL stores it while this one is delivered.
-      this.scheduleBatch();
-      setImmediate(() => deliveries.forEach((delivery) => this.deliver(delivery)));
+      if (groups.length > 0) void this.runBatch(groups);
     });
+  }
+
+  private async runBatch(groups: SendGroup[]): Promise<void> {
+    this.runningBatchCount++;
+    if (this.waitingSends.size > 0) this.scheduleBatch();
+    const deliveries = await this.commitBatch(groups);
+    this.runningBatchCount--;
+    // The next batch is sent first, so that PostgreSQL stores it while this one is delivered.
+    this.scheduleBatch();
+    setImmediate(() => deliveries.forEach((delivery) => this.deliver(delivery)));
   }
 
   /** Takes the next batch, and starts the transactions of the sends that cannot be in it. */
   private takeGroups(): SendGroup[] {
     const groups: SendGroup[] = [];
+    const maxGroupCount = Math.max(
+      BATCH_SPLIT_THRESHOLD,
+      this.waitingSends.size / MAX_RUNNING_BATCH_COUNT,
+    );
     let capacity = MAX_IDS_PER_NOTIFICATION;
     for (const [conversationId, waiting] of this.waitingSends) {
-      if (capacity === 0) break;
+      if (capacity === 0 || groups.length >= maxGroupCount) break;
       if (this.busyConversationIds.has(conversationId)) continue;
       const sends = waiting.splice(0, capacity);
       if (waiting.length === 0) this.waitingSends.delete(conversationId);
 
       const facts = this.factsCache.get(conversationId);
       if (facts && canBatch(facts, sends)) {
+        this.busyConversationIds.add(conversationId);
         groups.push({ conversationId, facts, sends });
         capacity -= sends.length;
       } else {
@@ -133,6 +150,7 @@ export class SendQueue {
 
     const deliveries: Delivery[] = [];
     for (const { conversationId, facts, sends, messages } of batch) {
+      this.busyConversationIds.delete(conversationId);
       const skippedSends: Send[] = [];
       for (const [index, send] of sends.entries()) {
         const message = messages[index];

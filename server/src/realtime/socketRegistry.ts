@@ -41,7 +41,7 @@ export class SocketRegistry {
   send(userIds: Iterable<string>, frame: Frame, excluded?: Connection): void {
     const text = JSON.stringify(frame);
     for (const userId of userIds) {
-      for (const connection of this.listConnections(userId)) {
+      for (const connection of this.connectionsByUserId.get(userId) ?? []) {
         if (connection !== excluded) sendText(connection, text);
       }
     }

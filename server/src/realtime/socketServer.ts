@@ -26,7 +26,7 @@ export type FrameHandler = (
 
 function parseFrame(data: RawData): IncomingFrame {
   try {
-    const frame = JSON.parse(String(data));
+    const frame = JSON.parse(data.toString());
     frame.type = String(frame.type);
     return frame;
   } catch {
@@ -88,7 +88,8 @@ export function attachSocketServer(server: Server, context: ServerContext): () =
   });
   const handlers = collectFrameHandlers(context);
   const heartbeat = startHeartbeat(socketServer);
-  const framesInProgress = new Set<Promise<void>>();
+  let activeFrameCount = 0;
+  let onFramesDrained: (() => void) | undefined;
 
   function terminateSockets() {
     for (const socket of socketServer.clients) socket.terminate();
@@ -99,25 +100,27 @@ export function attachSocketServer(server: Server, context: ServerContext): () =
     let pendingConnection: Promise<Connection> | undefined;
 
     async function handleFrame(data: RawData) {
-      const frame = parseFrame(data);
-      if (!pendingConnection) {
-        pendingConnection = openConnection(socket, frame, context);
-        await pendingConnection;
-        clearTimeout(authTimer);
-        return;
+      if (socket.readyState !== socket.OPEN) return;
+      activeFrameCount++;
+      try {
+        const frame = parseFrame(data);
+        if (pendingConnection) {
+          const handler = handlers.get(frame.type);
+          if (!handler) throw createInputError({ type: 'Unknown frame type.' });
+          await handler(frame, await pendingConnection, context);
+        } else {
+          pendingConnection = openConnection(socket, frame, context);
+          await pendingConnection;
+          clearTimeout(authTimer);
+        }
+      } catch (error) {
+        closeWithRefusal(socket, toRefusal(error, context.logger));
+      } finally {
+        if (--activeFrameCount === 0) onFramesDrained?.();
       }
-      const handler = handlers.get(frame.type);
-      if (!handler) throw createInputError({ type: 'Unknown frame type.' });
-      await handler(frame, await pendingConnection, context);
     }
 
-    socket.on('message', (data) => {
-      if (socket.readyState !== socket.OPEN) return;
-      const progress = handleFrame(data)
-        .catch((error) => closeWithRefusal(socket, toRefusal(error, context.logger)))
-        .finally(() => framesInProgress.delete(progress));
-      framesInProgress.add(progress);
-    });
+    socket.on('message', handleFrame);
     socket.on('error', (error) => context.logger.debug({ err: error }, 'socket protocol error'));
     socket.once('close', () => clearTimeout(authTimer));
   }
@@ -136,7 +139,7 @@ export function attachSocketServer(server: Server, context: ServerContext): () =
     clearInterval(heartbeat);
     socketServer.close();
     for (const socket of socketServer.clients) socket.pause();
-    await Promise.all(framesInProgress);
+    if (activeFrameCount > 0) await new Promise<void>((resolve) => (onFramesDrained = resolve));
     terminateSockets();
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
 import type { MessagePage } from '@daycomb/core/chat';
 import { describe, expect, test } from 'vitest';
 import { setUpTestServer } from '../support/testServer';
@@ -51,6 +52,21 @@ describe('sending', () => {
     await Promise.all(bodies.map((body) => senderSocket.sendText(conversationId, body)));
 
     expect(await listBodies(recipient, conversationId)).toEqual(['Hello', ...bodies]);
+  });
+
+  test('conversations that are split between batches are each delivered in order', async () => {
+    const pairs = await Promise.all(Array.from({ length: 20 }, () => createContactPair(server)));
+    const bodies = createBodies(30);
+    const acks = [];
+    for (const body of bodies) {
+      for (const pair of pairs) acks.push(pair.senderSocket.sendText(pair.conversationId, body));
+      await setImmediate();
+    }
+    await Promise.all(acks);
+
+    const expected = bodies.map((body) => ({ message: { body } }));
+    for (const { recipientSocket } of pairs)
+      await expectFrames(recipientSocket, 'message.new', expected);
   });
 
   test('a repeated clientId gets the same ack and stores nothing', async () => {
