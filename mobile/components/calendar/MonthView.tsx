@@ -1,5 +1,6 @@
 import { getDateRange } from '@daycomb/core/calendar';
 import { addDays, getWeekStart, type LocalDate } from '@daycomb/core/time';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { GAP } from '@/constants/theme';
@@ -31,8 +32,14 @@ export function MonthView({ date }: Props) {
   const lastDate = addDays(firstDate, weekStarts.length * DAYS_PER_WEEK - 1);
   const entries = useEntries(getDateRange(firstDate, lastDate, zone));
 
+  // The pager recycles this view, which would keep the scroll offset of another month.
+  const scrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [month]);
+
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
       <Card style={styles.month}>
         <CalendarHeading date={date} />
         <Column gap={0} style={styles.grid}>

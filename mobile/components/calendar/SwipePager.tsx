@@ -2,7 +2,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { PagerSlot, SLOT_COUNT } from './PagerSlot';
 
 const ACTIVATION_DISTANCE = 15;
@@ -29,10 +29,13 @@ export function SwipePager<Page>({ pageIndex, getPage, renderPage, onTurnPage }:
   const targetIndex = useSharedValue(pageIndex);
 
   useLayoutEffect(() => {
-    // After a swipe, `position` is already on its way there.
-    if (targetIndex.get() === pageIndex) return;
-    targetIndex.set(pageIndex);
-    position.set(pageIndex);
+    scheduleOnUI(() => {
+      'worklet';
+      // After a swipe, `position` is already animating to `pageIndex`.
+      if (targetIndex.get() === pageIndex) return;
+      targetIndex.set(pageIndex);
+      position.set(pageIndex);
+    });
   }, [pageIndex, position, targetIndex]);
 
   const pan = Gesture.Pan()

@@ -22,7 +22,7 @@ export function SegmentPages<Name extends string>({ selectedName, renderPage }: 
   const mountedNames = useDeferredValue(visitedNames);
 
   return (
-    <ScreenContainer hasTwoStates style={styles.container}>
+    <ScreenContainer style={styles.container}>
       {mountedNames.map((name) => (
         <NativeScreen
           key={name}
