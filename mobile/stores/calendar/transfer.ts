@@ -2,16 +2,14 @@ import { MAX_ICS_BYTES, type IcsImportSummary } from '@daycomb/core/calendar';
 import { Refusal } from '@daycomb/core/errors';
 import { t } from 'i18next';
 import { create } from 'zustand';
+import type { LocalFile } from '@/services/interfaces/device';
 import { useLocale } from '../clock';
-import { reportError } from '../feedback';
 import { getServices } from '../runtime';
 import { getSession } from '../session';
-
-/** The fraction of the progress bar at which each stage starts. */
-const STAGE_FRACTIONS = { uploading: 0, reading: 0.5, syncing: 0.75 };
+import { uploadImport, type ImportProgress } from '../transfer/uploadImport';
 
 interface ImportState {
-  progress: { stage: keyof typeof STAGE_FRACTIONS; fraction: number } | null;
+  progress: (ImportProgress & { file: LocalFile }) | null;
   summary: IcsImportSummary | null;
 }
 
@@ -21,13 +19,9 @@ export function resetCalendarImport(): void {
   useCalendarImport.setState(useCalendarImport.getInitialState());
 }
 
-function setStage(stage: keyof typeof STAGE_FRACTIONS, fraction = STAGE_FRACTIONS[stage]): void {
-  useCalendarImport.setState({ progress: { stage, fraction }, summary: null });
-}
-
-function reportUploadProgress(fraction: number): void {
-  if (useCalendarImport.getState().progress?.stage !== 'uploading') return;
-  setStage(fraction < 1 ? 'uploading' : 'reading', fraction * STAGE_FRACTIONS.reading);
+/** Does nothing after a sign-out, so that a late response is not shown to the next account. */
+function updateImport(file: LocalFile, state: Partial<ImportState>): void {
+  if (useCalendarImport.getState().progress?.file === file) useCalendarImport.setState(state);
 }
 
 export async function importCalendarFile(): Promise<void> {
@@ -36,21 +30,20 @@ export async function importCalendarFile(): Promise<void> {
   if (file.sizeBytes > MAX_ICS_BYTES)
     throw new Refusal(413, 'too_large', t('calendar.transfer.tooLarge'));
 
-  const { api, sync } = getSession();
   const path = `/imports/ics?zone=${encodeURIComponent(useLocale.getState().zone)}`;
-  setStage('uploading');
+  useCalendarImport.setState({
+    progress: { file, stage: 'uploading', fraction: 0 },
+    summary: null,
+  });
   try {
-    const { body: summary } = await api.upload<IcsImportSummary>(
+    const summary = await uploadImport<IcsImportSummary>(
       path,
       { ...file, mimeType: 'text/calendar' },
-      reportUploadProgress,
+      { onProgress: (progress) => updateImport(file, { progress: { file, ...progress } }) },
     );
-    setStage('syncing');
-    // The import has succeeded by now, and the sync engine retries a failed pull.
-    await sync.pull().catch(reportError);
-    useCalendarImport.setState({ summary });
+    updateImport(file, { summary });
   } finally {
-    useCalendarImport.setState({ progress: null });
+    updateImport(file, { progress: null });
   }
 }
 

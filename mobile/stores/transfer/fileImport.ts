@@ -4,17 +4,12 @@ import { t } from 'i18next';
 import { create } from 'zustand';
 import type { LocalFile } from '@/services/interfaces/device';
 import { useLocale } from '../clock';
-import { reportError } from '../feedback';
 import { isMonthFirst } from '../format';
 import { selectListsSegment } from '../lists/segment';
 import { openTab } from '../navigation';
 import { getServices } from '../runtime';
-import { getSession } from '../session';
 import { selectTodoList } from '../todos/selectedList';
-
-/** The fraction of the progress bar at which each stage starts. */
-const STAGE_FRACTIONS = { uploading: 0, reading: 0.5, syncing: 0.75 };
-type Stage = keyof typeof STAGE_FRACTIONS;
+import { uploadImport, type ImportProgress } from './uploadImport';
 
 const FILE_ERROR_CODES = ['invalid_input', 'too_large'];
 
@@ -30,7 +25,7 @@ export interface ImportResult extends ImportRequest {
 }
 
 interface ImportState {
-  progress: { request: ImportRequest; stage: Stage; fraction: number } | null;
+  progress: (ImportProgress & { request: ImportRequest }) | null;
   result: ImportResult | null;
   /** Why the chosen file cannot be read. It stays on the screen, because it says what to fix. */
   fileError: string | null;
@@ -58,41 +53,29 @@ function buildImportPath({ file, businessId = '', isPreview }: ImportRequest): s
   return `/imports/file?${query}`;
 }
 
-/** False after a sign-out, so that a late response is not shown to the next account. */
-function isInProgress(request: ImportRequest): boolean {
-  return useFileImport.getState().progress?.request === request;
-}
-
-function setStage(request: ImportRequest, stage: Stage, fraction = STAGE_FRACTIONS[stage]): void {
-  if (isInProgress(request)) useFileImport.setState({ progress: { request, stage, fraction } });
+/** Does nothing after a sign-out, so that a late response is not shown to the next account. */
+function updateImport(request: ImportRequest, state: Partial<ImportState>): void {
+  if (useFileImport.getState().progress?.request === request) useFileImport.setState(state);
 }
 
 async function sendImport(request: ImportRequest): Promise<void> {
-  const { api, sync } = getSession();
   useFileImport.setState({ progress: { request, stage: 'uploading', fraction: 0 } });
   try {
-    const { body: report } = await api.upload<ImportReport>(
+    const report = await uploadImport<ImportReport>(
       buildImportPath(request),
       { ...request.file, mimeType: 'application/octet-stream' },
-      (fraction) =>
-        setStage(
-          request,
-          fraction < 1 ? 'uploading' : 'reading',
-          fraction * STAGE_FRACTIONS.reading,
-        ),
+      {
+        isPreview: request.isPreview,
+        onProgress: (progress) => updateImport(request, { progress: { request, ...progress } }),
+      },
     );
-    if (!request.isPreview) {
-      setStage(request, 'syncing');
-      // The import has succeeded by now, and the sync engine retries a failed pull.
-      await sync.pull().catch(reportError);
-    }
-    if (isInProgress(request)) useFileImport.setState({ result: { ...request, report } });
+    updateImport(request, { result: { ...request, report } });
   } catch (error) {
     const isFileError = error instanceof Refusal && FILE_ERROR_CODES.includes(error.code);
     if (!isFileError) throw error;
-    if (isInProgress(request)) useFileImport.setState({ result: null, fileError: error.message });
+    updateImport(request, { result: null, fileError: error.message });
   } finally {
-    if (isInProgress(request)) useFileImport.setState({ progress: null });
+    updateImport(request, { progress: null });
   }
 }
 
