@@ -9,6 +9,7 @@ import { DialogHost } from '@/components/ui/DialogHost';
 import { KeyboardFrame } from '@/components/ui/KeyboardFrame';
 import { NoticeHost } from '@/components/ui/NoticeHost';
 import { OverlayBackground } from '@/components/ui/OverlayBackground';
+import { useDialog } from '@/stores/dialog';
 import { reportError } from '@/stores/feedback';
 import { getServices } from '@/stores/runtime';
 import { useSession } from '@/stores/session';
@@ -16,6 +17,12 @@ import { PaletteContext, useChosenPalette } from '@/stores/theme';
 import { SignInScreen } from '../accounts/SignInScreen';
 import { CrashScreen } from './CrashScreen';
 import { SignedInApp } from './SignedInApp';
+
+/** An open dialog outlives the component tree, and could throw again after a retry. */
+function handleRenderError(error: unknown): void {
+  reportError(error);
+  useDialog.getState().dialog?.close();
+}
 
 type Props = {
   /** Drawn above the app, inside its providers. */
@@ -40,17 +47,17 @@ export function App({ children }: Props) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PaletteContext value={palette}>
           <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
-          <KeyboardFrame>
-            <PaperProvider theme={paperTheme}>
-              <OverlayBackground>
-                <ErrorBoundary FallbackComponent={CrashScreen} onError={reportError}>
+          <ErrorBoundary FallbackComponent={CrashScreen} onError={handleRenderError}>
+            <KeyboardFrame>
+              <PaperProvider theme={paperTheme}>
+                <OverlayBackground>
                   {session ? <SignedInApp key={session.userId} /> : <SignInScreen />}
-                </ErrorBoundary>
-              </OverlayBackground>
-              <DialogHost />
-            </PaperProvider>
-          </KeyboardFrame>
-          <NoticeHost />
+                </OverlayBackground>
+                <DialogHost />
+              </PaperProvider>
+            </KeyboardFrame>
+            <NoticeHost />
+          </ErrorBoundary>
           {children}
         </PaletteContext>
       </SafeAreaProvider>

@@ -3,8 +3,10 @@ import '@/platform/polyfills';
 import { recordError } from '@react-native-firebase/crashlytics';
 import { act, fireEvent, render, screen } from '@testing-library/react-native/pure';
 import * as Calendar from 'expo-calendar';
+import { t } from 'i18next';
 import { AppRegistry } from 'react-native';
 import { restoreSession } from '@/stores/authentication';
+import { askChoice } from '@/stores/dialog';
 import { openScreen, openTab } from '@/stores/navigation';
 import { getFeatures } from '@/stores/runtime';
 import { updateOverlaySettings } from '@/stores/travel/deviceCalendars';
@@ -142,5 +144,14 @@ describe('signed in', () => {
 
     expect(listErrors()).toEqual([]);
     expect(getShownText()).toContain(expectedText);
+  });
+
+  test('the app recovers from a render error in a dialog', async () => {
+    console.error.mockImplementationOnce(() => undefined);
+    await runAndSettle(() => void askChoice({ title: 'Invalid options', options: null }));
+
+    await runAndSettle(() => fireEvent.press(screen.getByText(t('common.errors.crashAction'))));
+
+    expect(getShownText()).toContain(TAB_CASES.Today);
   });
 });
