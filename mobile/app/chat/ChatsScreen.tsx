@@ -2,10 +2,10 @@ import { searchItems } from '@daycomb/core/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChatRow } from '@/components/chat/ChatRow';
+import { ChatsHeader } from '@/components/chat/ChatsHeader';
 import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Layout';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { HeaderCard } from '@/components/ui/HeaderCard';
 import { List } from '@/components/ui/List';
 import { NoMatches } from '@/components/ui/NoMatches';
 import { Screen } from '@/components/ui/Screen';
@@ -14,11 +14,9 @@ import { Segments } from '@/components/ui/Segments';
 import { useChatList } from '@/stores/chat/conversations';
 import { useSummaries } from '@/stores/chat/engine';
 import { openScreen } from '@/stores/navigation';
-import { useUser } from '@/stores/records';
 
 export function ChatsScreen() {
   const { t } = useTranslation();
-  const { handle } = useUser();
   const lists = useChatList();
   const summaries = useSummaries();
   const [section, setSection] = useState<keyof typeof lists>('chats');
@@ -50,26 +48,7 @@ export function ChatsScreen() {
   );
   return (
     <Screen scrolls={false} footer={footer}>
-      <HeaderCard
-        title={t('common.tabs.Chats')}
-        subtitle={t('chat.list.ownHandle', { handle })}
-        accessory={
-          <Row>
-            <IconButton
-              isCompact
-              icon="person"
-              label={t('chat.profile.title')}
-              onPress={() => openScreen('Profile')}
-            />
-            <IconButton
-              isCompact
-              icon="lock"
-              label={t('chat.privacy.title')}
-              onPress={() => openScreen('PrivacySettings')}
-            />
-          </Row>
-        }
-      />
+      <ChatsHeader />
       <List
         items={searchItems(lists[section], query, ({ title }) => title)}
         query={query}

@@ -10,6 +10,9 @@ import { SectionButtons } from './SectionButtons';
 import { SectionList } from './SectionList';
 import { getSectionFilters, listSectionNames, type SectionName } from './sections';
 
+/** Equal to those of a newly selected section, so that a switch does not render its list again. */
+const DEFAULT_CRITERIA = { query: '', chosenFilter: undefined };
+
 type Props = { membership: Membership };
 
 export function BusinessHome({ membership }: Props) {
@@ -39,7 +42,7 @@ export function BusinessHome({ membership }: Props) {
   }, [isAdmin, sectionName, t]);
 
   function renderSection(name: SectionName) {
-    const criteria = name === sectionName ? { query, chosenFilter } : {};
+    const criteria = name === sectionName ? { query, chosenFilter } : DEFAULT_CRITERIA;
     return <SectionList membership={membership} sectionName={name} {...criteria} />;
   }
 

@@ -8,12 +8,12 @@ import { getSectionFilters, SECTIONS, type SectionName } from './sections';
 type Props = {
   membership: Membership;
   sectionName: SectionName;
-  query?: string;
-  chosenFilter?: string;
+  query: string;
+  chosenFilter: string | undefined;
 };
 
 export const SectionList = memo(function SectionList(props: Props) {
-  const { membership, sectionName, query = '', chosenFilter } = props;
+  const { membership, sectionName, query, chosenFilter } = props;
   const section = SECTIONS[sectionName];
   const overview = useMemo(
     () => (
