@@ -1,5 +1,5 @@
 import { searchItems } from '@daycomb/core/text';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChatRow } from '@/components/chat/ChatRow';
 import { ChatsHeader } from '@/components/chat/ChatsHeader';
@@ -11,27 +11,50 @@ import { NoMatches } from '@/components/ui/NoMatches';
 import { Screen } from '@/components/ui/Screen';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { Segments } from '@/components/ui/Segments';
-import { useChatList } from '@/stores/chat/conversations';
+import { useChatList, type Chat } from '@/stores/chat/conversations';
 import { useSummaries } from '@/stores/chat/engine';
 import { openScreen } from '@/stores/navigation';
+
+type Section = keyof ReturnType<typeof useChatList>;
+
+type SegmentsProps = { section: Section; requestCount: number; onChange(section: Section): void };
+
+const SectionSegments = memo(function SectionSegments({
+  section,
+  requestCount,
+  onChange,
+}: SegmentsProps) {
+  const { t } = useTranslation();
+  return (
+    <Segments<Section>
+      value={section}
+      onChange={onChange}
+      options={[
+        { value: 'chats', label: t('chat.list.conversations') },
+        { value: 'requests', label: t('chat.list.requests', { count: requestCount }) },
+      ]}
+    />
+  );
+});
 
 export function ChatsScreen() {
   const { t } = useTranslation();
   const lists = useChatList();
   const summaries = useSummaries();
-  const [section, setSection] = useState<keyof typeof lists>('chats');
+  const [section, setSection] = useState<Section>('chats');
   const [query, setQuery] = useState('');
   const newChat = { label: t('chat.newChat.title'), onPress: () => openScreen('NewChat') };
+  const renderChat = useCallback(
+    (chat: Chat) => <ChatRow {...chat} summary={summaries.get(chat.conversation.id)} />,
+    [summaries],
+  );
 
   const footer = (
     <>
-      <Segments<typeof section>
-        value={section}
+      <SectionSegments
+        section={section}
+        requestCount={lists.requests.length}
         onChange={setSection}
-        options={[
-          { value: 'chats', label: t('chat.list.conversations') },
-          { value: 'requests', label: t('chat.list.requests', { count: lists.requests.length }) },
-        ]}
       />
       <Row align="stretch">
         <SearchInput label={t('chat.list.search')} value={query} onChangeText={setQuery} />
@@ -53,7 +76,7 @@ export function ChatsScreen() {
         items={searchItems(lists[section], query, ({ title }) => title)}
         query={query}
         getKey={({ conversation }) => conversation.id}
-        renderItem={(chat) => <ChatRow {...chat} summary={summaries.get(chat.conversation.id)} />}
+        renderItem={renderChat}
         empty={lists[section].length > 0 ? <NoMatches /> : emptyState}
       />
     </Screen>

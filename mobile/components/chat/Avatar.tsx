@@ -2,6 +2,7 @@ import type { Profile } from '@daycomb/core/chat';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/constants/theme';
 import { usePalette } from '@/stores/theme';
+import { getFillStyle } from '../common/memoizeStyle';
 import { Text } from '../common/Text';
 import { Icon } from '../icons/Icon';
 import { MediaImage } from '../media/MediaImage';
@@ -23,11 +24,11 @@ function getInitials(name: string): string {
 
 /** Decorative: the name must appear beside it. */
 export function Avatar({ profile, icon = 'person', size = 40 }: Props) {
-  const backgroundColor = usePalette().cell;
+  const fillStyle = getFillStyle(usePalette().cell);
   const dimensions = { width: size, height: size };
   if (profile?.avatarKey) return <MediaImage mediaKey={profile.avatarKey} style={dimensions} />;
   return (
-    <View aria-hidden style={[styles.tile, dimensions, { backgroundColor }]}>
+    <View aria-hidden style={[styles.tile, dimensions, fillStyle]}>
       {profile?.displayName ? (
         <Text style={{ fontSize: 0.42 * size, lineHeight: 0.6 * size }} allowFontScaling={false}>
           {getInitials(profile.displayName)}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/constants/theme';
 import { usePalette } from '@/stores/theme';
+import { getFillStyle } from './memoizeStyle';
 import { Text } from './Text';
 
 const MAX_SHOWN_COUNT = 99;
@@ -12,7 +13,7 @@ export function Badge({ count }: Props) {
   const { outline } = usePalette();
   if (count === 0) return null;
   return (
-    <View style={[styles.badge, { backgroundColor: outline }]}>
+    <View style={[styles.badge, getFillStyle(outline)]}>
       <Text size="tiny" tone="inverse" align="center">
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
