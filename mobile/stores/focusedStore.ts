@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useSyncExternalStore } from 'react';
-import type { Emitter } from '@/services/emitter';
+import { combineUnsubscribes, type Emitter } from '@/services/emitter';
 import { UpdateGateContext } from './updateGate';
 
 /**
@@ -12,19 +12,14 @@ export function useFocusedStore<Value>(changed: Emitter, getValue: () => Value):
   const gate = use(UpdateGateContext);
   const subscribe = useCallback(
     (checkValue: () => void) => {
-      function checkValueIfFocused() {
-        if (!navigation || navigation.isFocused()) gate.runUpdate(checkValue);
+      function requestUpdate() {
+        gate.runUpdate(checkValue);
       }
-
-      const unsubscribeFromStore = changed.subscribe(checkValueIfFocused);
-      const unsubscribeFromFocus = navigation?.addListener('focus', () =>
-        gate.runUpdate(checkValue),
-      );
-      return () => {
-        unsubscribeFromStore();
-        unsubscribeFromFocus?.();
-        gate.cancelUpdate(checkValue);
-      };
+      return combineUnsubscribes([
+        changed.subscribe(() => (!navigation || navigation.isFocused()) && requestUpdate()),
+        ...(navigation ? [navigation.addListener('focus', requestUpdate)] : []),
+        () => gate.cancelUpdate(checkValue),
+      ]);
     },
     [changed, navigation, gate],
   );

@@ -1,4 +1,4 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { processInSlices } from '../../slices';
 import { sumBy } from '@daycomb/core/collections';
 import type { DocumentView } from '../documentView';
 import {
@@ -51,13 +51,12 @@ export async function drawLineTable(pdf: Pdf, view: DocumentView, top: number): 
     amount: view.amountHeading,
   };
   let y = drawRow(pdf, headings, top, 'label', COLORS.ink);
-  for (const line of view.lines) {
-    await yieldToEventLoop();
+  await processInSlices(view.lines, (line) => {
     const height = measureText(pdf, line.description, 'body', getDescriptionWidth(pdf));
     if (!fitsOnPage(pdf, y, height + CELL_PADDING)) {
       y = drawRow(pdf, headings, pdf.addPage().y, 'label', COLORS.ink);
     }
     y = drawRow(pdf, line, y, 'body');
-  }
+  });
   return y;
 }
