@@ -5,7 +5,6 @@ import {
   type DocumentKind,
 } from '@daycomb/core/documents';
 import type { RecordReader } from '@daycomb/core/records';
-import type { LocalDate } from '@daycomb/core/time';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DocumentFilter } from '@/stores/documents/filters';
@@ -22,8 +21,6 @@ type Props = {
   kind: DocumentKind;
   query: string;
   filter: DocumentFilter;
-  /** Replaces `filter` during a search. */
-  searchFilter: DocumentFilter;
   /** Scrolls with the rows. */
   header?: ReactNode;
 };
@@ -33,16 +30,12 @@ function getSearchText(document: BusinessDocument, records: RecordReader): strin
   return [document.number, getClientName(records, document), ...descriptions].join(' ');
 }
 
-function filterDocuments(documents: BusinessDocument[], filter: DocumentFilter, today: LocalDate) {
-  return documents.filter((document) => filter === 'all' || matchesStatus(document, filter, today));
-}
-
 function renderDocument(document: BusinessDocument) {
   return <DocumentRow document={document} />;
 }
 
 /** A business's quotes or invoices, newest first. */
-export function DocumentList({ businessId, kind, query, filter, searchFilter, header }: Props) {
+export function DocumentList({ businessId, kind, query, filter, header }: Props) {
   const { t } = useTranslation();
   const today = useBusinessToday(businessId);
   const documents = useRecords(
@@ -57,13 +50,11 @@ export function DocumentList({ businessId, kind, query, filter, searchFilter, he
     ),
   );
   const filteredDocuments = useMemo(
-    () => filterDocuments(documents, filter, today),
+    () =>
+      documents.filter((document) => filter === 'all' || matchesStatus(document, filter, today)),
     [documents, filter, today],
   );
-  const listSearchedDocuments = useCallback(
-    () => filterDocuments(documents, searchFilter, today),
-    [documents, searchFilter, today],
-  );
+  const listSearchedDocuments = useCallback(() => filteredDocuments, [filteredDocuments]);
   const matches = useListSearch(listSearchedDocuments, getSearchText, query);
 
   return (

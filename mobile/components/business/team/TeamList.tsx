@@ -15,17 +15,14 @@ export const TEAM_FILTERS = ['all', 'active', 'invited'] as const;
 
 type Props = SectionListProps<(typeof TEAM_FILTERS)[number]>;
 
-export function TeamList({ membership, query, filter, searchFilter, header }: Props) {
+export function TeamList({ membership, query, filter, header }: Props) {
   const { t } = useTranslation();
   const { business, isAdmin } = membership;
   const members = useRecords((records) => listTeamMembers(records, business.id));
   const plan = useClock(({ now }) => getActivePlan(business, now));
   const limit = PLAN_LIMITS[plan].teamMembers;
   const count = members.filter(({ role }) => role !== 'owner').length;
-  const activeFilter = query ? searchFilter : filter;
-  const filteredMembers = members.filter(
-    ({ status }) => activeFilter === 'all' || status === activeFilter,
-  );
+  const filteredMembers = members.filter(({ status }) => filter === 'all' || status === filter);
 
   return (
     <List
